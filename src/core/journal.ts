@@ -1,0 +1,86 @@
+import type { LocalDate, Timestamp } from './dates';
+import { compareNewestFirst, type JournalRecord } from './records';
+
+export interface LessonCycle {
+  id: string;
+  title: string;
+  totalSessions: number;
+  startDate: LocalDate;
+  status: 'active' | 'completed';
+  completedAt?: Timestamp;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** An immutable snapshot of one account's data. */
+export interface Journal {
+  /** Sorted by `compareNewestFirst`. */
+  readonly records: readonly JournalRecord[];
+  /** In creation order. */
+  readonly cycles: readonly LessonCycle[];
+}
+
+export interface JournalChange {
+  /** Inserted, or replaced by id. */
+  putRecords?: readonly JournalRecord[];
+  deleteRecordIds?: readonly string[];
+  /** The complete new list; omitted when no cycle changes. */
+  cycles?: readonly LessonCycle[];
+}
+
+export const EMPTY_JOURNAL: Journal = { records: [], cycles: [] };
+
+export function createJournal(
+  records: readonly JournalRecord[],
+  cycles: readonly LessonCycle[] = [],
+): Journal {
+  return { records: [...records].sort(compareNewestFirst), cycles };
+}
+
+/** Binary search for the first index at which `isBefore` is false. */
+function findPartitionIndex(
+  records: readonly JournalRecord[],
+  isBefore: (record: JournalRecord) => boolean,
+): number {
+  let low = 0;
+  let high = records.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(records[middle]!)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+// Each insertion shifts the array, so one sort is cheaper for a larger batch.
+const MAX_INSERTION_COUNT = 100;
+
+export function applyChange(journal: Journal, change: JournalChange): Journal {
+  const { putRecords = [], deleteRecordIds = [], cycles = journal.cycles } = change;
+  const replacedIds = new Set([...deleteRecordIds, ...putRecords.map((record) => record.id)]);
+  const records = journal.records.filter((record) => !replacedIds.has(record.id));
+  if (putRecords.length > MAX_INSERTION_COUNT) {
+    return createJournal(records.concat(putRecords), cycles);
+  }
+  for (const record of putRecords) {
+    const index = findPartitionIndex(records, (other) => compareNewestFirst(other, record) < 0);
+    records.splice(index, 0, record);
+  }
+  return { records, cycles };
+}
+
+export function findRecord(journal: Journal, id: string | undefined): JournalRecord | undefined {
+  return id === undefined ? undefined : journal.records.find((record) => record.id === id);
+}
+
+/** Records dated `firstDate` to `lastDate` inclusive, newest first. */
+export function selectDateRange(
+  { records }: Journal,
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): JournalRecord[] {
+  return records.slice(
+    findPartitionIndex(records, (record) => record.date > lastDate),
+    findPartitionIndex(records, (record) => record.date >= firstDate),
+  );
+}
