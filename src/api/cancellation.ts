@@ -1,0 +1,23 @@
+export class CancelledError extends Error {
+  override name = 'CancelledError';
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CancelledError('signal was aborted');
+}
+
+/** Rejects with `CancelledError` when `signal` aborts. `operation` itself is not cancelled. */
+export function rejectOnAbort<Result>(
+  operation: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new CancelledError('signal was aborted'));
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener('abort', handleAbort);
+    operation
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', handleAbort));
+  });
+}
