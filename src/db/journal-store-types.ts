@@ -60,6 +60,11 @@ export interface JournalStore {
    * Also allowed while `damaged`. If `buildJournal` rejects, nothing changes.
    */
   replaceJournal(buildJournal: (addDrawing: AddDrawing) => Promise<Journal>): Promise<void>;
+  /**
+   * Commits an empty journal, then removes every page, drawing and quarantined value. Also allowed
+   * while `damaged`. The draft belongs to `DraftStore`.
+   */
+  deleteAllData(): Promise<void>;
   /** Resolves `damaged` by quarantining unreadable values and committing the readable part. */
   keepReadableData(): Promise<void>;
   /** Runs `task` inside the queue, so no commit removes a drawing while `task` reads it. */

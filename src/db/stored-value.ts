@@ -1,11 +1,14 @@
 import type { KeyValueStorage } from './key-value-storage';
+import { assertReadableSize } from './value-size';
 
 // iOS keeps a value of over 1,024 characters in its own atomically replaced file, but deletes that
 // file before it saves a shorter value. Padding keeps every version on the atomic path.
 const MIN_STORED_LENGTH = 1100;
 
 export function serializePadded(value: unknown): string {
-  return JSON.stringify(value).padEnd(MIN_STORED_LENGTH);
+  const json = JSON.stringify(value);
+  assertReadableSize(json);
+  return json.padEnd(MIN_STORED_LENGTH);
 }
 
 export function getAccountKey(uid: string, name: string): string {
@@ -33,7 +36,7 @@ export function createStoredValue<Value>(
       const json = await storage.getItem(key);
       return json === null ? undefined : (JSON.parse(json) as Value);
     },
-    write: (value) => storage.setItem(key, serializePadded(value)),
+    write: async (value) => storage.setItem(key, serializePadded(value)),
     remove: () => storage.multiRemove([key]),
   };
 }

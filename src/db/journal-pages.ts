@@ -1,0 +1,55 @@
+import type { JournalRecord } from '../core/records';
+
+export const CYCLES_PAGE = 'cycles';
+/** Lists the keys that were set aside when damage was resolved. */
+export const QUARANTINE_PAGE = 'quarantine';
+
+/** Items by page name. Every page is stored as one JSON array. */
+export type Pages = ReadonlyMap<string, readonly unknown[]>;
+
+export function getPageName(recordId: string): string {
+  return recordId.slice(0, 2);
+}
+
+export function isRecordPage(name: string): boolean {
+  return name !== CYCLES_PAGE && name !== QUARANTINE_PAGE;
+}
+
+export function getPageRecords(pages: Pages, name: string): readonly JournalRecord[] {
+  return isRecordPage(name) ? ((pages.get(name) ?? []) as readonly JournalRecord[]) : [];
+}
+
+export function getQuarantinedKeys(pages: Pages): readonly string[] {
+  return (pages.get(QUARANTINE_PAGE) ?? []) as readonly string[];
+}
+
+export function groupByPage(records: readonly JournalRecord[]): Map<string, JournalRecord[]> {
+  const pages = new Map<string, JournalRecord[]>();
+  for (const record of records) {
+    const name = getPageName(record.id);
+    const page = pages.get(name);
+    if (page) page.push(record);
+    else pages.set(name, [record]);
+  }
+  return pages;
+}
+
+// A shape check rather than full validation, because it runs on every record at launch.
+function isPageItem(name: string, item: unknown): boolean {
+  if (name === QUARANTINE_PAGE) return typeof item === 'string';
+  const { id, date } = (item ?? {}) as Partial<JournalRecord>;
+  if (typeof id !== 'string') return false;
+  return name === CYCLES_PAGE || (id.startsWith(name) && typeof date === 'string');
+}
+
+/** Returns undefined when `json` is damaged. */
+export function parsePage(name: string, json: string): unknown[] | undefined {
+  try {
+    const items: unknown = JSON.parse(json);
+    return Array.isArray(items) && items.every((item) => isPageItem(name, item))
+      ? items
+      : undefined;
+  } catch {
+    return undefined;
+  }
+}

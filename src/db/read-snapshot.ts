@@ -1,0 +1,37 @@
+import { createJournal, type Journal, type LessonCycle } from '../core/journal';
+import type { JournalRecord } from '../core/records';
+import { parseHead } from './journal-head';
+import { listKeys, type JournalKeys } from './journal-keys';
+import { CYCLES_PAGE, getPageRecords, type Pages } from './journal-pages';
+import { inferHead, repairJournal } from './journal-recovery';
+import { createEmptySnapshot, type JournalSnapshot } from './journal-snapshot';
+import type { KeyValueStorage } from './key-value-storage';
+import { readPages } from './page-storage';
+
+function assembleJournal(pages: Pages): Journal {
+  const recordPages = [...pages.keys()].map((name) => getPageRecords(pages, name));
+  const records = ([] as JournalRecord[]).concat(...recordPages);
+  return createJournal(records, pages.get(CYCLES_PAGE) as LessonCycle[] | undefined);
+}
+
+/** Reads the head and the pages. Writes nothing and reads no drawing. */
+export async function readSnapshot(
+  storage: KeyValueStorage,
+  keys: JournalKeys,
+): Promise<JournalSnapshot> {
+  const headJson = await storage.getItem(keys.head).catch(() => undefined);
+  const storedHead = headJson ? parseHead(headJson) : 'damaged';
+  if (storedHead === 'newerFormat') return createEmptySnapshot('newerFormat');
+
+  const storedKeys = storedHead === 'damaged' ? await listKeys(storage, keys.prefix) : [];
+  // A null head alone does not mean "no data": after one read error, iOS answers null.
+  if (headJson === null && storedKeys.length === 0) return createEmptySnapshot('ready');
+
+  const head = storedHead === 'damaged' ? inferHead(keys, storedKeys) : storedHead;
+  const pages = await readPages(storage, keys, head.pages);
+  const journal = assembleJournal(pages);
+  const isIntact = head === storedHead && pages.size === Object.keys(head.pages).length;
+  return isIntact
+    ? { status: 'ready', head, pages, journal }
+    : { status: 'damaged', head, pages, journal: repairJournal(journal) };
+}

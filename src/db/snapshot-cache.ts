@@ -1,0 +1,52 @@
+import { createJournalKeys } from './journal-keys';
+import { createEmptySnapshot, toJournalState, type JournalSnapshot } from './journal-snapshot';
+import type { JournalState } from './journal-store-types';
+import type { KeyValueStorage } from './key-value-storage';
+import { readSnapshot } from './read-snapshot';
+import { getWriteCoordinator } from './write-coordinator';
+
+/** Holds the current snapshot and notifies subscribers when it changes. */
+export function createSnapshotCache(storage: KeyValueStorage, uid: string) {
+  const coordinator = getWriteCoordinator(storage, uid);
+  const listeners = new Set<() => void>();
+  let snapshot = createEmptySnapshot('loading');
+  let state = toJournalState(snapshot);
+  let seenHeadChangeCount = coordinator.headChangeCount;
+
+  function publishSnapshot(next: JournalSnapshot): void {
+    snapshot = next;
+    state = toJournalState(next);
+    seenHeadChangeCount = coordinator.headChangeCount;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function reloadSnapshot(): Promise<void> {
+    publishSnapshot(await readSnapshot(storage, createJournalKeys(uid)));
+  }
+
+  /** The base for a write. Call it inside the queue. */
+  async function requireSnapshot(...allowedStatuses: JournalState['status'][]) {
+    const isStale = seenHeadChangeCount !== coordinator.headChangeCount;
+    // A read error may have been transient, so damage is confirmed before it is written over.
+    const isResolvingDamage = snapshot.status === 'damaged' && allowedStatuses.includes('damaged');
+    if (isStale || isResolvingDamage) await reloadSnapshot();
+    if (!allowedStatuses.includes(snapshot.status)) {
+      throw new Error(`Cannot write to a journal with status=${snapshot.status}`);
+    }
+    return snapshot;
+  }
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  return {
+    getState: () => state,
+    getSnapshot: () => snapshot,
+    subscribe,
+    publishSnapshot,
+    reloadSnapshot,
+    requireSnapshot,
+  };
+}
