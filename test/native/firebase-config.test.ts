@@ -1,4 +1,4 @@
-import { readFirebaseOptions } from '../firebase-config';
+import { readFirebaseOptions } from '../../src/api/firebase-config';
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'key';
