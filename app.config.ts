@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   slug: 'courtjot',
   scheme: 'courtjot',
   version,
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -43,6 +44,11 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PAGE_COLORS.dark,
+    },
     // Android's automatic backup would copy the notes and the sign-in token to Google Drive.
     allowBackup: false,
     // Requested by Expo's template and modules for features that the app does not use.
@@ -57,7 +63,12 @@ const config: ExpoConfig = {
     'expo-router',
     [
       'expo-splash-screen',
-      { backgroundColor: PAGE_COLORS.light, dark: { backgroundColor: PAGE_COLORS.dark } },
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: PAGE_COLORS.light,
+        dark: { backgroundColor: PAGE_COLORS.dark },
+      },
     ],
     './plugins/with-storage-limit.ts',
   ],
