@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { Chip } from './Chip';
+import { Row } from './Layout';
+
+export interface ChoiceProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+/** A single choice. The chips wrap, unless the group is inside a `ChipScroller`. */
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap gap="none" style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** One line of chips that scrolls through the gutter of the enclosing screen or card. */
+export function ChipScroller({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { columnGap: SPACING.xs },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
+  scrollerContent: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+});
