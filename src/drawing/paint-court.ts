@@ -1,4 +1,4 @@
-import { Skia, StrokeCap, type SkCanvas } from '@shopify/react-native-skia';
+import { Skia, StrokeCap } from '@shopify/react-native-skia';
 
 import { toVector } from './canvas-geometry';
 import {
@@ -8,17 +8,17 @@ import {
   GROUND_WIDTH,
   NET_POST_X,
 } from './court-geometry';
-import { createFillPaint, createLinePaint, paintDisc } from './paint-shapes';
+import { createFillPaint, createLinePaint, paintDisc, type PaintTarget } from './paint-shapes';
 import { NET_COLOR, SURFACE_COLORS } from './palette';
 
 // In metres, and wider than regulation so that they stay visible in a thumbnail.
 const LINE_WIDTH = 0.12;
 const NET_POST_RADIUS = 0.18;
 
-function paintPlayingArea(canvas: SkCanvas): void {
+function paintPlayingArea(target: PaintTarget): void {
   'worklet';
-  const paint = createFillPaint(SURFACE_COLORS.court);
-  canvas.drawRect(
+  const paint = createFillPaint(target, SURFACE_COLORS.court);
+  target.canvas.drawRect(
     {
       x: -DOUBLES_SIDELINE_X,
       y: -BASELINE_Y,
@@ -30,33 +30,33 @@ function paintPlayingArea(canvas: SkCanvas): void {
   paint.dispose();
 }
 
-function paintLines(canvas: SkCanvas): void {
+function paintLines(target: PaintTarget): void {
   'worklet';
-  const paint = createLinePaint(SURFACE_COLORS.courtLine, LINE_WIDTH);
+  const paint = createLinePaint(target, SURFACE_COLORS.courtLine, LINE_WIDTH);
   paint.setStrokeCap(StrokeCap.Square);
-  for (const [x1, y1, x2, y2] of COURT_LINES) canvas.drawLine(x1, y1, x2, y2, paint);
+  for (const [x1, y1, x2, y2] of COURT_LINES) target.canvas.drawLine(x1, y1, x2, y2, paint);
   paint.dispose();
 }
 
-function paintNet(canvas: SkCanvas): void {
+function paintNet(target: PaintTarget): void {
   'worklet';
-  const paint = createLinePaint(NET_COLOR, LINE_WIDTH);
-  canvas.drawLine(-NET_POST_X, 0, NET_POST_X, 0, paint);
+  const paint = createLinePaint(target, NET_COLOR, LINE_WIDTH);
+  target.canvas.drawLine(-NET_POST_X, 0, NET_POST_X, 0, paint);
   paint.dispose();
-  paintDisc(canvas, { x: -NET_POST_X, y: 0 }, NET_POST_RADIUS, NET_COLOR);
-  paintDisc(canvas, { x: NET_POST_X, y: 0 }, NET_POST_RADIUS, NET_COLOR);
+  paintDisc(target, { x: -NET_POST_X, y: 0 }, NET_POST_RADIUS, NET_COLOR);
+  paintDisc(target, { x: NET_POST_X, y: 0 }, NET_POST_RADIUS, NET_COLOR);
 }
 
-/** `canvas` must be scaled to canvas units. */
-export function paintCourt(canvas: SkCanvas): void {
+/** `target.canvas` must be scaled to canvas units. */
+export function paintCourt(target: PaintTarget): void {
   'worklet';
   const center = toVector([0.5, 0.5]);
-  canvas.drawColor(Skia.Color(SURFACE_COLORS.surround));
-  canvas.save();
-  canvas.translate(center.x, center.y);
-  canvas.scale(1 / GROUND_WIDTH, 1 / GROUND_WIDTH);
-  paintPlayingArea(canvas);
-  paintLines(canvas);
-  paintNet(canvas);
-  canvas.restore();
+  target.canvas.drawColor(Skia.Color(SURFACE_COLORS.surround));
+  target.canvas.save();
+  target.canvas.translate(center.x, center.y);
+  target.canvas.scale(1 / GROUND_WIDTH, 1 / GROUND_WIDTH);
+  paintPlayingArea(target);
+  paintLines(target);
+  paintNet(target);
+  target.canvas.restore();
 }

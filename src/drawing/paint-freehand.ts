@@ -1,8 +1,8 @@
-import { BlendMode, type SkCanvas, type SkPathBuilder } from '@shopify/react-native-skia';
+import { BlendMode, type SkPathBuilder } from '@shopify/react-native-skia';
 
 import type { Point, Stroke } from '../core/drawings';
 import { toVector } from './canvas-geometry';
-import { createLinePaint, paintPath } from './paint-shapes';
+import { createLinePaint, paintPath, type PaintTarget } from './paint-shapes';
 
 /** Joins the midpoints of consecutive `points` with quadratic curves, which leaves no corners. */
 function traceSmoothLine(builder: SkPathBuilder, points: Point[]): void {
@@ -18,10 +18,10 @@ function traceSmoothLine(builder: SkPathBuilder, points: Point[]): void {
   builder.lineTo(control.x, control.y);
 }
 
-export function paintFreehand(canvas: SkCanvas, stroke: Stroke): void {
+export function paintFreehand(target: PaintTarget, stroke: Stroke): void {
   'worklet';
-  const paint = createLinePaint(stroke.color, stroke.width);
+  const paint = createLinePaint(target, stroke.color, stroke.width);
   if (stroke.tool === 'eraser') paint.setBlendMode(BlendMode.Clear);
-  paintPath(canvas, paint, (builder) => traceSmoothLine(builder, stroke.points));
+  paintPath(target, paint, (builder) => traceSmoothLine(builder, stroke.points));
   paint.dispose();
 }

@@ -10,18 +10,24 @@ import {
 
 import type { Vector } from './canvas-geometry';
 
+export interface PaintTarget {
+  canvas: SkCanvas;
+  antiAlias: boolean;
+}
+
 /** The caller disposes the paint. */
-export function createFillPaint(color: string): SkPaint {
+export function createFillPaint(target: PaintTarget, color: string): SkPaint {
   'worklet';
   const paint = Skia.Paint();
+  paint.setAntiAlias(target.antiAlias);
   paint.setColor(Skia.Color(color));
   return paint;
 }
 
 /** The caller disposes the paint. */
-export function createLinePaint(color: string, width: number): SkPaint {
+export function createLinePaint(target: PaintTarget, color: string, width: number): SkPaint {
   'worklet';
-  const paint = createFillPaint(color);
+  const paint = createFillPaint(target, color);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeWidth(width);
   paint.setStrokeCap(StrokeCap.Round);
@@ -29,15 +35,20 @@ export function createLinePaint(color: string, width: number): SkPaint {
   return paint;
 }
 
-export function paintDisc(canvas: SkCanvas, center: Vector, radius: number, color: string): void {
+export function paintDisc(
+  target: PaintTarget,
+  center: Vector,
+  radius: number,
+  color: string,
+): void {
   'worklet';
-  const paint = createFillPaint(color);
-  canvas.drawCircle(center.x, center.y, radius, paint);
+  const paint = createFillPaint(target, color);
+  target.canvas.drawCircle(center.x, center.y, radius, paint);
   paint.dispose();
 }
 
 export function paintPath(
-  canvas: SkCanvas,
+  target: PaintTarget,
   paint: SkPaint,
   tracePath: (builder: SkPathBuilder) => void,
 ): void {
@@ -45,7 +56,7 @@ export function paintPath(
   const builder = Skia.PathBuilder.Make();
   tracePath(builder);
   const path = builder.detach();
-  canvas.drawPath(path, paint);
+  target.canvas.drawPath(path, paint);
   path.dispose();
   builder.dispose();
 }

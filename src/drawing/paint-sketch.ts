@@ -5,20 +5,21 @@ import { paintArrow } from './paint-arrow';
 import { paintCourt } from './paint-court';
 import { paintFreehand } from './paint-freehand';
 import { paintMark } from './paint-mark';
+import type { PaintTarget } from './paint-shapes';
 import { SURFACE_COLORS } from './palette';
 import { isArrow, isMark } from './strokes';
 
 // The painting functions are worklets because the pad calls them on the UI thread. Worklets are
 // not hoisted, so each one is declared before its callers.
 
-/** `canvas` must be scaled to canvas units. */
-export function paintStrokes(canvas: SkCanvas, strokes: Stroke[]): void {
+/** `target.canvas` must be scaled to canvas units. */
+export function paintStrokes(target: PaintTarget, strokes: Stroke[]): void {
   'worklet';
   for (const stroke of strokes) {
     if (stroke.points.length === 0) continue;
-    if (isMark(stroke)) paintMark(canvas, stroke);
-    else if (isArrow(stroke)) paintArrow(canvas, stroke);
-    else paintFreehand(canvas, stroke);
+    if (isMark(stroke)) paintMark(target, stroke);
+    else if (isArrow(stroke)) paintArrow(target, stroke);
+    else paintFreehand(target, stroke);
   }
 }
 
@@ -33,20 +34,22 @@ function paintInkImage(canvas: SkCanvas, image: SkImage): void {
 
 /** Paints `sketch` at `width`. `inkImage` holds rasterized strokes that precede `sketch.strokes`. */
 export function paintSketch(
-  canvas: SkCanvas,
+  target: PaintTarget,
   sketch: Sketch,
   width: number,
   inkImage?: SkImage,
 ): void {
   'worklet';
+  const { canvas } = target;
+  const hasEraser = sketch.strokes.some((stroke) => stroke.tool === 'eraser');
   canvas.save();
   canvas.scale(width, width);
-  if (sketch.background === 'court') paintCourt(canvas);
+  if (sketch.background === 'court') paintCourt(target);
   else canvas.drawColor(Skia.Color(SURFACE_COLORS.paper));
-  // The ink has its own layer so that the eraser cannot clear the background.
-  canvas.saveLayer();
+  // With the ink on its own layer, the eraser cannot clear the background.
+  if (hasEraser) canvas.saveLayer();
   if (inkImage) paintInkImage(canvas, inkImage);
-  paintStrokes(canvas, sketch.strokes);
-  canvas.restore();
+  paintStrokes(target, sketch.strokes);
+  if (hasEraser) canvas.restore();
   canvas.restore();
 }

@@ -4,12 +4,13 @@ import type { Base64Png, Sketch } from '../core/drawings';
 import { paintSketch } from './paint-sketch';
 import { createRasterSurface } from './raster-surface';
 
-/** In pixels. Every backup carries every PNG, so this trades sharpness for size. */
-export const PNG_WIDTH = 640;
+/** About one pixel per device pixel in a record's detail on a 3x screen. */
+const PNG_WIDTH = 960;
 
 export function renderSketchPng(sketch: Sketch): Base64Png {
   const surface = createRasterSurface(PNG_WIDTH);
-  paintSketch(surface.getCanvas(), sketch, PNG_WIDTH);
+  // Every backup carries every PNG, and anti-aliased edges would make it four times as large.
+  paintSketch({ canvas: surface.getCanvas(), antiAlias: false }, sketch, PNG_WIDTH);
   const image = surface.makeImageSnapshot();
   const png = image.encodeToBase64(ImageFormat.PNG);
   image.dispose();
