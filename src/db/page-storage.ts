@@ -5,8 +5,8 @@ import { parsePage, type Pages } from './journal-pages';
 import type { KeyValueStorage } from './key-value-storage';
 import { splitValue } from './value-size';
 
-// Bounds the size of one native call, and lets parsing overlap with the next read.
-const PAGE_BATCH_SIZE = 32;
+// Bounds one native call. Batches run in sequence, as AsyncStorage merges concurrent multiGets.
+const PAGE_BATCH_SIZE = 64;
 
 /** Maps a key that is absent or unreadable to null. */
 async function readValues(storage: KeyValueStorage, keys: readonly string[]) {
@@ -32,7 +32,7 @@ export async function readPages(
     partKeys: keys.getPageKeys(name, location),
   }));
 
-  async function readBatch(batch: typeof requests): Promise<void> {
+  for (const batch of splitIntoBatches(requests, PAGE_BATCH_SIZE)) {
     const batchKeys = batch.flatMap(({ partKeys }) => partKeys);
     const values = await readValues(storage, batchKeys);
     for (const { name, partKeys } of batch) {
@@ -41,8 +41,6 @@ export async function readPages(
       if (items) pages.set(name, items);
     }
   }
-
-  await Promise.all(splitIntoBatches(requests, PAGE_BATCH_SIZE).map(readBatch));
   return pages;
 }
 

@@ -10,6 +10,5 @@ export async function removeKeys(
 ): Promise<void> {
   const { parseDrawingId } = createJournalKeys(uid);
   for (const id of keys.flatMap((key) => parseDrawingId(key) ?? [])) await drawingStore.remove(id);
-  // AsyncStorage rejects an empty array on Android.
   if (keys.length > 0) await storage.multiRemove(keys);
 }
