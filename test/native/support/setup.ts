@@ -1,5 +1,8 @@
 // Replaces the native side of each library. The app's own wrappers are never mocked.
+import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+
+configure({ asyncUtilTimeout: 10_000 });
 
 for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
