@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { serializeSketch, type Sketch } from '../../src/core/drawings';
+import { writeJournal, type JournalSeed } from '../../dev/write-journal';
+import type { Sketch } from '../../src/core/drawings';
 import type { JournalRecord } from '../../src/core/records';
 import { createJournalKeys } from '../../src/db/journal-keys';
 import { createJournalStore } from '../../src/db/journal-store';
 import type { JournalStore, JournalStoreDependencies } from '../../src/db/journal-store-types';
 import { createMemoryDrawingStore } from '../doubles/memory-drawing-store';
 import { createMemoryStorage } from '../doubles/memory-storage';
-import { TIMESTAMP } from './builders';
-import type { GeneratedJournal } from './generate-journal';
 
 export const UID = 'uid-1';
 export const JOURNAL_KEYS = createJournalKeys(UID);
@@ -73,14 +72,6 @@ export function saveRecord(store: JournalStore, record: JournalRecord, sketch?: 
   return store.commit(() => ({ putRecords: [record] }), { newDrawing });
 }
 
-export function storeJournal(store: JournalStore, { journal, sketches }: GeneratedJournal) {
-  return store.replaceJournal(async (addDrawing) => {
-    const records = journal.records.map((record) => ({ ...record }));
-    for (const record of records.filter(({ drawingId }) => drawingId)) {
-      const sketch = sketches.get(record.drawingId!)!;
-      const drawing = { ...serializeSketch(sketch), updatedAt: TIMESTAMP };
-      record.drawingId = await addDrawing(drawing, renderFakePng(sketch));
-    }
-    return { ...journal, records };
-  });
+export function storeJournal(store: JournalStore, seed: JournalSeed) {
+  return writeJournal(store, seed, async (sketch) => renderFakePng(sketch));
 }

@@ -84,3 +84,11 @@ test('a lesson whose cycle is unreadable is kept without a cycle', async () => {
   const { records } = (await device.openStore()).getState().journal;
   expect(records).toEqual([game, buildLesson({ id: lesson.id })]);
 });
+
+test('the gap that an unreadable lesson leaves in the session numbers is closed', async () => {
+  const secondLesson = { ...lesson, id: 'cc-1', sessionNumber: 2 };
+  await saveRecord(await device.openStore(), secondLesson);
+  DAMAGES.truncated(device.findKeys('page/aa')[0]);
+  const { records } = (await device.openStore()).getState().journal;
+  expect(records).toEqual([{ ...secondLesson, sessionNumber: 1 }, game]);
+});
