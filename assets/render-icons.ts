@@ -1,9 +1,10 @@
 // Renders every PNG in this directory from mark.svg. Run with `npx tsx assets/render-icons.ts`.
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { LAUNCH_OPTIONS } from '../test/e2e/support/chromium';
 
 const ROUNDED_TILE = 'svg { border-radius: 22.5%; }';
 // The outline separates the navy tile from a navy page.
@@ -27,9 +28,7 @@ const ICONS = [
 
 async function renderIcons(): Promise<void> {
   const svg = readFileSync(path.join(__dirname, 'mark.svg'), 'utf8');
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const { fileName, size, css } of ICONS) {
