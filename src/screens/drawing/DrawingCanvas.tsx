@@ -31,7 +31,7 @@ export function DrawingCanvas({ sketch, width, strokeStyle, onStroke }: DrawingC
   return (
     <GestureDetector gesture={gesture}>
       <SketchFrame accessible role="img" aria-label="Drawing canvas" style={{ width }}>
-        <Canvas style={StyleSheet.absoluteFill}>
+        <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
           <Picture picture={picture} />
         </Canvas>
       </SketchFrame>

@@ -18,7 +18,7 @@ export const SketchImage = memo(function SketchImage({ sketch, width, label }: S
   const picture = useMemo(() => recordSketch(sketch, width), [sketch, width]);
   return (
     <SketchFrame accessible role="img" aria-label={label} style={{ width }}>
-      <Canvas style={StyleSheet.absoluteFill}>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
         <Picture picture={picture} />
       </Canvas>
     </SketchFrame>
