@@ -19,3 +19,8 @@ export class BackupError extends UserFacingError {
     super(MESSAGES[code]);
   }
 }
+
+/** Whether repeating the same request could succeed. */
+export function isRetryable(error: unknown): boolean {
+  return !(error instanceof BackupError) || ['offline', 'stagingPurged'].includes(error.code);
+}

@@ -1,7 +1,8 @@
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../core/dates';
 import type { PendingChanges } from '../db/journal-store-types';
-import type { KeyValueStorage } from '../db/key-value-storage';
 import { createStoredValue, getAccountKey } from '../db/stored-value';
+import type { BackupContext } from './backup-context';
+import { createObservableState } from './observable-state';
 
 const REMINDER_CHANGE_COUNT = 10;
 const REMINDER_AGE_DAYS = 14;
@@ -14,9 +15,37 @@ export interface BackupStatus {
   dismissedBackupId?: string;
 }
 
-export function createBackupStatusValue(storage: KeyValueStorage, uid: string) {
-  return createStoredValue<BackupStatus>(storage, getAccountKey(uid, 'backup-status'));
+/** The status is only advisory, so storage failures go to `reportError` instead of rejecting. */
+export function createBackupStatusStore(
+  { uid, storage }: BackupContext,
+  reportError: (error: unknown) => void,
+) {
+  const stored = createStoredValue<BackupStatus>(storage, getAccountKey(uid, 'backup-status'));
+  const { getState, setState, subscribe } = createObservableState<BackupStatus>();
+
+  async function load() {
+    const status = await stored.read().catch(reportError);
+    setState(getState() ?? status ?? {});
+  }
+
+  async function update(changes: BackupStatus) {
+    if (!getState()) await load();
+    const status = { ...getState(), ...changes };
+    setState(status);
+    await stored.write(status).catch(reportError);
+  }
+
+  /** Call after a backup or restore, with the cloud backup's time if one was involved. */
+  function markUpToDate(createdAt?: Timestamp) {
+    const previous = getState()?.lastBackupAt;
+    const lastBackupAt = createdAt && createdAt > (previous ?? '') ? createdAt : previous;
+    return update({ lastBackupAt, dismissedReminder: undefined });
+  }
+
+  return { getState, subscribe, load, update, markUpToDate };
 }
+
+export type BackupStatusStore = ReturnType<typeof createBackupStatusStore>;
 
 /** After a dismissal, both thresholds count from that dismissal. */
 export function isReminderDue(
