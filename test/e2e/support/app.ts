@@ -48,6 +48,8 @@ export async function signIn(page: Page, credentials: Credentials) {
 /** Cuts the network. The app's own files still load, as they do on a phone. */
 export async function enableAirplaneMode(page: Page) {
   await page.route('/**', async (route) => route.fulfill({ response: await route.fetch() }));
+  // A page served by a route has no address, so it needs this permission to reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(true);
 }
 
