@@ -1,0 +1,31 @@
+import { getToday } from '../core/dates';
+import { UserFacingError } from '../core/errors';
+import type { Journal } from '../core/journal';
+import type { CacheFiles } from '../device/device-types';
+import { yieldToEventLoop } from './batches';
+import { generateCsvChunks } from './export-csv';
+
+interface ExportInput {
+  uid: string;
+  journal: Journal;
+  cacheFiles: CacheFiles;
+  signal?: AbortSignal;
+}
+
+/** Replaces the previous export in the cache, and returns the cache path of the new one. */
+export async function writeExportFile({
+  uid,
+  journal,
+  cacheFiles,
+  signal,
+}: ExportInput): Promise<string> {
+  if (journal.records.length === 0) throw new UserFacingError('No records to export yet');
+  const directory = `${uid}/spreadsheet`;
+  const cachePath = `${directory}/courtjot-${getToday()}.csv`;
+  await cacheFiles.removeDirectory(directory);
+  for (const chunk of generateCsvChunks(journal)) {
+    await cacheFiles.appendText(cachePath, chunk);
+    await yieldToEventLoop(signal);
+  }
+  return cachePath;
+}
