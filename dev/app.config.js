@@ -1,4 +1,4 @@
-const { default: appConfig } = require('tsx/cjs/api').require('../app.config.ts', __filename);
+const { default: appConfig } = require('tsx/cjs/api').require('../app.config.ts', module.filename);
 
 const { name, slug, scheme, version, orientation, userInterfaceStyle } = appConfig;
 

@@ -25,19 +25,18 @@ async function prepareContext(context: BrowserContext, { messages }: ErrorLog) {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from this destructuring pattern.
-  errorLog: async ({}, provide) => {
-    const errorLog: ErrorLog = { messages: [], allowedPatterns: [] };
-    await provide(errorLog);
-    const unexpectedErrors = errorLog.messages.filter(
-      (message) => !errorLog.allowedPatterns.some((pattern) => pattern.test(message)),
-    );
-    expect(unexpectedErrors, 'errors not declared with allowErrors').toEqual([]);
-  },
-  context: async ({ context, errorLog }, provide) => {
-    await prepareContext(context, errorLog);
-    await provide(context);
-  },
+  errorLog: [
+    async ({ context }, provide) => {
+      const errorLog: ErrorLog = { messages: [], allowedPatterns: [] };
+      await prepareContext(context, errorLog);
+      await provide(errorLog);
+      const unexpectedErrors = errorLog.messages.filter(
+        (message) => !errorLog.allowedPatterns.some((pattern) => pattern.test(message)),
+      );
+      expect(unexpectedErrors, 'errors not declared with allowErrors').toEqual([]);
+    },
+    { auto: true },
+  ],
   allowErrors: async ({ errorLog }, provide) => {
     await provide((...patterns) => errorLog.allowedPatterns.push(...patterns));
   },
