@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { exportFileText, restoreFileText } from '../../../test/support/backup/backup-files';
 import { launchDevice } from '../../../test/support/backup/device';

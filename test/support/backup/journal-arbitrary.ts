@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BACKGROUNDS, STROKE_TOOLS } from '../../../src/core/drawings';
 import { createJournal } from '../../../src/core/journal';

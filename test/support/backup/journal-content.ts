@@ -1,24 +1,15 @@
+import { writeJournal } from '../../../dev/write-journal';
 import type { BackupContext } from '../../../src/backup/backup-context';
-import { serializeSketch } from '../../../src/core/drawings';
-import { createJournal } from '../../../src/core/journal';
 import { generateJournal, type GeneratedJournal } from '../generate-journal';
 import { renderFakePng } from './device';
 
 type Device = Pick<BackupContext, 'store'>;
 
-export function storeJournal({ store }: Device, { journal, sketches }: GeneratedJournal) {
-  return store.replaceJournal(async (addDrawing) => {
-    const records = [];
-    for (const record of journal.records) {
-      const sketch = sketches.get(record.drawingId ?? '');
-      const row = sketch && { ...serializeSketch(sketch), updatedAt: record.updatedAt };
-      records.push({ ...record, drawingId: row && (await addDrawing(row, renderFakePng(sketch))) });
-    }
-    return createJournal(records, journal.cycles);
-  });
+export function storeJournal({ store }: Device, generated: GeneratedJournal) {
+  return writeJournal(store, generated, renderFakePng);
 }
 
-/** About seven drawings fill one chunk. */
+/** About six drawings fill one chunk. */
 export function seedJournal(device: Device, recordCount: number, drawingCount = 0, seed = 1) {
   const today = '2027-01-08';
   return storeJournal(device, generateJournal({ seed, recordCount, drawingCount, today }));
