@@ -1,7 +1,7 @@
 import type { LocalDate } from './dates';
 import type { LessonCycle } from './journal';
 import { MAX_CYCLE_TITLE_LENGTH, TOTAL_SESSIONS_RANGE } from './limits';
-import { isBlank } from './text';
+import { isBlank, parseInteger } from './text';
 import {
   omitValidFields,
   validateDate,
@@ -22,6 +22,12 @@ export function validateCycleTitle(title: string): FieldError {
 
 export function validateTotalSessions(text: string): FieldError {
   return validateInteger(text, TOTAL_SESSIONS_RANGE);
+}
+
+export function parseTotalSessions(text: string): number {
+  const totalSessions = parseInteger(text);
+  if (totalSessions === undefined) throw new Error('text must pass validateTotalSessions');
+  return totalSessions;
 }
 
 export function validateCycleForm(values: CycleFormValues) {

@@ -25,6 +25,11 @@ export function getToday(): LocalDate {
   return toLocalDate(new Date());
 }
 
+/** The start of the current hour. */
+export function getCurrentHourTime(): LocalTime {
+  return toLocalTime(dayjs().startOf('hour'));
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(dayjs(date).add(dayCount, 'day'));
 }

@@ -41,6 +41,11 @@ export function listRecordNotes(record: JournalRecord): LabelledValue[] {
   );
 }
 
+/** The first note of `record` on one line; empty when it has none. */
+export function getRecordPreview(record: JournalRecord): string {
+  return (listRecordNotes(record)[0]?.value ?? '').replace(/\s+/g, ' ').trim();
+}
+
 export function listMatches(record: JournalRecord): Match[] {
   return isLesson(record) ? [] : (record.matches ?? []);
 }

@@ -70,6 +70,7 @@ export const SIZE = {
   addButton: 58,
   tabBar: 66,
   mark: 72,
+  thumbnail: 72,
   noteField: 78,
   dialogWidth: 440,
   columnWidth: 640,

@@ -10,7 +10,7 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A single choice. The chips wrap, unless the group is inside a `ChipScroller`. */

@@ -31,11 +31,15 @@ export function useForm<Values extends FormikValues>(config: FormikConfig<Values
     };
   }
 
+  function focusField(name: string) {
+    inputsByName.get(name)?.focus();
+  }
+
   /** Focuses the first invalid input, which scrolls its error into view. */
   async function validate(): Promise<boolean> {
     const [firstInvalidName] = Object.keys(await formik.validateForm());
     if (firstInvalidName === undefined) return true;
-    inputsByName.get(firstInvalidName)?.focus();
+    focusField(firstInvalidName);
     return false;
   }
 
@@ -43,5 +47,5 @@ export function useForm<Values extends FormikValues>(config: FormikConfig<Values
     if (await validate()) await formik.submitForm();
   }
 
-  return { ...formik, setValue, bindText, validate, submit };
+  return { ...formik, setValue, bindText, focusField, validate, submit };
 }
