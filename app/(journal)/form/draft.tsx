@@ -1,0 +1,1 @@
+export { ResumeDraftScreen as default } from '../../../src/screens/record-form/RecordFormScreens';
