@@ -73,5 +73,5 @@ export function saveRecord(store: JournalStore, record: JournalRecord, sketch?: 
 }
 
 export function storeJournal(store: JournalStore, seed: JournalSeed) {
-  return writeJournal(store, seed, async (sketch) => renderFakePng(sketch));
+  return writeJournal(store, seed, renderFakePng);
 }
