@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 import { Chip } from './Chip';
-import { Row } from './Layout';
 
 export interface ChoiceProps<Value> {
   /** The accessible name of the group. */
@@ -21,7 +20,7 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>) {
   return (
-    <Row role="radiogroup" aria-label={label} wrap gap="none" style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -31,7 +30,7 @@ export function ChipGroup<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -51,7 +50,7 @@ export function ChipScroller({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: SPACING.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
   scrollerContent: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { createStylesHook, useTheme } from '../theme/theme';
@@ -20,13 +21,16 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
+  // The library does not reposition an open sheet when a tablet window is resized, so it remounts.
+  const windowHeight = useWindowDimensions().height;
 
   useEffect(() => {
     sheetRef.current?.show();
-  }, []);
+  }, [windowHeight]);
 
   return (
     <ActionSheet
+      key={windowHeight}
       ref={sheetRef}
       onClose={onClose}
       containerStyle={styles.sheet}

@@ -60,7 +60,7 @@ export function CalendarScreen() {
   return (
     <Screen
       title="Calendar"
-      subtitle={`${formatCount(monthRecordCount, 'record')} in this month`}
+      subtitle={`${formatCount(monthRecordCount, 'record')} this month`}
       action={selectedDate !== today && <Chip label="Today" onPress={() => selectDate(today)} />}
       overlay={<AddRecordButton chooser={chooser} />}
     >

@@ -59,7 +59,7 @@ export function CycleScreen() {
         subtitle={`Started ${formatDate(cycle.startDate)}`}
         onBack={goBack}
         action={
-          <IconButton icon="pencil" label="Rename cycle" onPress={() => setOpenSheet('rename')} />
+          <IconButton icon="create" label="Rename cycle" onPress={() => setOpenSheet('rename')} />
         }
       >
         <Card>

@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
-import { SIZE, type ColorName } from '../../theme/tokens';
+import { getTint, SIZE, type ColorName } from '../../theme/tokens';
 
 const LINE_WIDTH = SIZE.borderThick;
 
 /** A faint, tilted half court in the corner of a card. */
 export function CourtMotif({ color }: { color: ColorName }) {
-  const lineColor = { borderColor: useTheme().colors[color] };
+  const accent = useTheme().colors[color];
+  const lineColor = { borderColor: accent };
   return (
-    <View aria-hidden style={[styles.doublesCourt, lineColor]}>
+    <View
+      aria-hidden
+      style={[styles.doublesCourt, lineColor, { backgroundColor: getTint(accent) }]}
+    >
       <View style={[styles.singlesCourt, lineColor]}>
         <View style={[styles.serviceBoxes, lineColor]}>
           <View style={[styles.leftServiceBox, lineColor]} />
@@ -28,7 +32,7 @@ const styles = StyleSheet.create({
     aspectRatio: 0.92,
     alignItems: 'center',
     borderWidth: LINE_WIDTH,
-    opacity: 0.14,
+    opacity: 0.22,
     transform: [{ rotate: '-18deg' }],
   },
   singlesCourt: {

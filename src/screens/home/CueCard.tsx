@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatDate } from '../../core/format';
 import { getRecordTitle } from '../../core/record-labels';
 import { getRecordType, type JournalRecord } from '../../core/records';
+import { ColorSchemeContext } from '../../theme/theme';
 import { RADIUS, SPACING, TYPOGRAPHY, type ColorName } from '../../theme/tokens';
 import { TouchableCard } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
@@ -24,17 +25,20 @@ interface DeckCardProps {
   children: ReactNode;
 }
 
+/** Midnight navy in both themes, so that the deck leads the page. */
 export function DeckCard({ color, isHidden = false, onPress, children }: DeckCardProps) {
   return (
-    <TouchableCard
-      aria-hidden={isHidden}
-      tabIndex={isHidden ? -1 : 0}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <CourtMotif color={color} />
-      {children}
-    </TouchableCard>
+    <ColorSchemeContext value="dark">
+      <TouchableCard
+        aria-hidden={isHidden}
+        tabIndex={isHidden ? -1 : 0}
+        onPress={onPress}
+        style={styles.card}
+      >
+        <CourtMotif color={color} />
+        {children}
+      </TouchableCard>
+    </ColorSchemeContext>
   );
 }
 

@@ -41,7 +41,7 @@ export function SketchAttachment({ sketch, onEdit, onRemove }: SketchAttachmentP
             </Text>
           </Column>
           <Row gap="xs">
-            <IconButton icon="pencil" label="Edit drawing" onPress={onEdit} />
+            <IconButton icon="create" label="Edit drawing" onPress={onEdit} />
             <IconButton icon="trash" label="Remove drawing" onPress={confirmRemoval} />
           </Row>
         </Column>

@@ -9,16 +9,17 @@ import type { DraftStore } from '../../db/draft-store';
 import { useAccountStores, useJournalState } from '../../journal/use-journal';
 import { useDialog } from '../../ui/DialogProvider';
 
-/** Returns `askToResume`. Discard deletes the draft; dismissing the dialog keeps it. */
+/** Returns `askToResume`. Only Discard deletes the draft. */
 export function useDraftPrompt() {
   const { choose } = useDialog();
   return async (draftStore: DraftStore, draft: Draft) => {
-    const answer = await choose<'resume' | 'discard'>({
+    const answer = await choose<'resume' | 'discard' | undefined>({
       title: 'Resume unsaved record?',
       message: `You were writing up a ${LONG_TYPE_LABELS[draft.recordType].toLowerCase()} on ${formatTimestamp(draft.updatedAt)}.`,
       choices: [
-        { label: 'Discard', value: 'discard', variant: 'dangerOutline' },
         { label: 'Resume', value: 'resume' },
+        { label: 'Discard', value: 'discard', variant: 'dangerOutline' },
+        { label: 'Later', value: undefined, variant: 'plain' },
       ],
     });
     if (answer === 'discard') await draftStore.remove();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Credentials } from '../../api/account-service';
 import { useSession } from '../../auth/session';
@@ -65,6 +65,15 @@ export function useSignInForm() {
       }
     },
   });
+
+  const submitIfFilled = useEffectEvent(() => {
+    if (form.values.email && form.values.password) void form.submit();
+  });
+
+  // "Create account" under a filled-in form needs no second press.
+  useEffect(() => {
+    if (mode === 'createAccount') submitIfFilled();
+  }, [mode]);
 
   function changeMode(nextMode: SignInMode) {
     setMode(nextMode);
