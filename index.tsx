@@ -5,6 +5,7 @@ import { createFirebaseAccounts } from './src/api/firebase-accounts';
 import { initializeFirebase } from './src/api/firebase-client';
 import { readFirebaseOptions } from './src/api/firebase-config';
 import { createFirestoreBackups } from './src/api/firestore-backups';
+import { routes } from './src/bootstrap/routes';
 import { ServicesContext, type Services } from './src/bootstrap/services';
 import { deviceServices } from './src/device/device-services';
 import { startBugsnag } from './src/observability/bugsnag-reporter';
@@ -21,7 +22,6 @@ const services: Services = {
   backups: createFirestoreBackups(firestore),
   crashReporter,
 };
-const routes = require.context('./app');
 
 function App() {
   return (
