@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.courtjot';
 const PAGE_COLORS = { light: '#F5F0E8', dark: '#0E1729' };
+const ACCENT_COLORS = { light: '#146C43', dark: '#3DDC84' };
 
 // The reasons that React Native and the Expo modules declare in their own manifests.
 const ACCESSED_API_REASONS = {
@@ -70,6 +71,9 @@ const config: ExpoConfig = {
         dark: { backgroundColor: PAGE_COLORS.dark },
       },
     ],
+    // The app is in English, but Android would mirror it on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
+    ['./plugins/with-accent-color.ts', ACCENT_COLORS],
     './plugins/with-storage-limit.ts',
   ],
   experiments: { typedRoutes: true },

@@ -15,9 +15,7 @@ interface BugsnagOptions {
 
 const DISABLED_REPORTER: CrashReporter = { setUserId() {}, reportError() {} };
 
-/** Also installs the handlers for uncaught exceptions and unhandled rejections. */
-export function startBugsnag({ apiKey, network, endpoints }: BugsnagOptions): CrashReporter {
-  if (!apiKey) return DISABLED_REPORTER;
+function startClient({ apiKey, network, endpoints }: BugsnagOptions): CrashReporter {
   let userId: string | undefined;
 
   async function prepareEvent(event: Event): Promise<boolean> {
@@ -49,4 +47,16 @@ export function startBugsnag({ apiKey, network, endpoints }: BugsnagOptions): Cr
     // `notify` accepts any value at run time.
     reportError: (error) => client.notify(error as Error),
   };
+}
+
+/** Also installs the handlers for uncaught exceptions and unhandled rejections. Never throws. */
+export function startBugsnag(options: BugsnagOptions): CrashReporter {
+  if (!options.apiKey) return DISABLED_REPORTER;
+  try {
+    return startClient(options);
+  } catch (error) {
+    // Bugsnag reads the keychain while it starts, and a failure there must not block the launch.
+    console.warn('Bugsnag did not start', error);
+    return DISABLED_REPORTER;
+  }
 }
