@@ -19,7 +19,7 @@ async function loadStartupState(services: Services): Promise<StartupState> {
     services.crashReporter.reportError(error);
   }
 
-  await finishAccountDeletion(services).catch(reportFailure);
+  await finishAccountDeletion(services);
   const [user, preferences = DEFAULT_PREFERENCES] = await Promise.all([
     createUserCache(services.storage).read().catch(reportFailure),
     createStoredPreferences(services.storage).read().catch(reportFailure),

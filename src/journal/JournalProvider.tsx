@@ -8,39 +8,33 @@ import { generateId } from '../device/crypto';
 import { renderSketchPng } from '../drawing/render-png';
 import { AccountStoresContext, type AccountStores } from './use-journal';
 
-/** One set of stores per uid: after signing back in, a second queue would race the first. */
-function createStoreRegistry({ storage, drawingStore, crashReporter }: Services) {
-  const storesByUid = new Map<string, AccountStores>();
-
-  function createStores(uid: string): AccountStores {
-    const shared = { uid, storage, reportError: crashReporter.reportError };
-    return {
-      uid,
-      journalStore: createJournalStore({
-        ...shared,
-        drawingStore,
-        generateId,
-        renderPng: renderSketchPng,
-      }),
-      draftStore: createDraftStore(shared),
-    };
-  }
-
-  return function getStores(uid: string): AccountStores {
-    const stores = storesByUid.get(uid) ?? createStores(uid);
-    storesByUid.set(uid, stores);
-    return stores;
+function createAccountStores(
+  { storage, drawingStore, crashReporter }: Services,
+  uid: string,
+): AccountStores {
+  const shared = { uid, storage, reportError: crashReporter.reportError };
+  return {
+    uid,
+    journalStore: createJournalStore({
+      ...shared,
+      drawingStore,
+      generateId,
+      renderPng: renderSketchPng,
+    }),
+    draftStore: createDraftStore(shared),
   };
 }
 
 export function JournalProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const uid = useSession().user?.uid;
-  const getStores = useMemo(() => createStoreRegistry(services), [services]);
-  const stores = uid === undefined ? undefined : getStores(uid);
+  const stores = useMemo(
+    () => (uid === undefined ? undefined : createAccountStores(services, uid)),
+    [services, uid],
+  );
 
   useEffect(() => {
-    if (stores?.journalStore.getState().status === 'loading') void stores.journalStore.load();
+    void stores?.journalStore.load();
   }, [stores]);
 
   return <AccountStoresContext value={stores}>{children}</AccountStoresContext>;
