@@ -1,6 +1,13 @@
 import type { LocalDate, LocalMonth } from './dates';
-import { formatNumber, MONTH_NAMES } from './format';
-import { getRecordType, isLesson, type JournalRecord, type RecordType } from './records';
+import { formatNumber, joinMetadata, MONTH_NAMES } from './format';
+import { TYPE_LABELS } from './record-labels';
+import {
+  getRecordType,
+  isLesson,
+  RECORD_TYPES,
+  type JournalRecord,
+  type RecordType,
+} from './records';
 
 export type MinutesByType = Record<RecordType | 'total', number>;
 
@@ -50,4 +57,10 @@ export function toHours(minutes: number): number {
 /** "12.5 h" */
 export function formatHours(minutes: number): string {
   return `${formatNumber(toHours(minutes))} h`;
+}
+
+/** "Lesson 2 h · Game 4.5 h", omitting types with no minutes. */
+export function formatHoursByType(minutes: MinutesByType): string {
+  const types = RECORD_TYPES.filter((type) => minutes[type] > 0);
+  return joinMetadata(types.map((type) => `${TYPE_LABELS[type]} ${formatHours(minutes[type])}`));
 }
