@@ -9,6 +9,9 @@ import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { CHART_METRICS } from './chart-metrics';
 
+// A column is two digits wide.
+const MAX_LABELLED_MINUTES = 99 * 60;
+
 // Twelve columns leave no room for scaled text. HoursList shows the same figures at any size.
 function MonthBar({ name, minutes, maxMinutes }: MonthCourtTime & { maxMinutes: number }) {
   const styles = useStyles();
@@ -17,7 +20,7 @@ function MonthBar({ name, minutes, maxMinutes }: MonthCourtTime & { maxMinutes: 
   const height = (minutes.total / maxMinutes) * CHART_METRICS.maxBarHeight;
   return (
     <Column accessible role="img" aria-label={label} fill gap="xxs" align="center">
-      {minutes.total > 0 && (
+      {minutes.total > 0 && maxMinutes <= MAX_LABELLED_MINUTES && (
         <Text variant="caption" allowFontScaling={false} numberOfLines={1}>
           {minutes.total < 60 ? '<1' : Math.round(minutes.total / 60)}
         </Text>
