@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { network } from '../src/device/network';
 import { renderSketchPng } from '../src/drawing/render-png';
 import { cacheFiles } from './browser/cache-files';
+import { CoveredScreenStyle } from './browser/CoveredScreenStyle';
 import { DateTimePicker } from './browser/DateTimePicker';
 import { drawingStore, readAllPngs } from './browser/drawing-store';
 import { enableGrowingInputs, enableModalLabels } from './browser/page-setup';
@@ -23,5 +24,10 @@ enableModalLabels();
 Object.assign(globalThis, { courtjot: { services, readAllPngs, renderSketchPng } });
 
 export function BrowserApp() {
-  return <DevRoot services={services} />;
+  return (
+    <>
+      <CoveredScreenStyle />
+      <DevRoot services={services} />
+    </>
+  );
 }

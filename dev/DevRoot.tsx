@@ -1,8 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 
+import { routes } from '../src/bootstrap/routes';
 import { ServicesContext, type Services } from '../src/bootstrap/services';
-
-const routes = require.context('../app');
 
 export function DevRoot({ services }: { services: Services }) {
   return (
