@@ -11,12 +11,6 @@ export const ACCOUNT = { uid: 'player-uid', email: 'player@example.com' };
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
-// The real `createURL` reads the scheme from the manifest of a native build.
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `courtjot://${path}`,
-}));
-
 // expo-router/testing-library builds the same context, but also mocks Reanimated, which the
 // actions sheet needs.
 jest.mock('../../../src/bootstrap/routes', () => {

@@ -29,6 +29,12 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
 }));
 
+// The real `createURL` reads the scheme from the manifest of a native build.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `courtjot://${path}`,
+}));
+
 // jest-expo's own mock returns no UUID and an empty digest.
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = jest.requireActual('node:crypto');
