@@ -74,6 +74,7 @@ const config: ExpoConfig = {
     // The app is in English, but Android would mirror it on a phone with a right-to-left language.
     ['expo-localization', { supportsRTL: false }],
     ['./plugins/with-accent-color.ts', ACCENT_COLORS],
+    './plugins/with-documents-backup-exclusion.ts',
     './plugins/with-storage-limit.ts',
   ],
   experiments: { typedRoutes: true },
