@@ -38,7 +38,11 @@ export function DrawingLayout({
     >
       <Row fill gap="xs" align="stretch" style={styles.gutters}>
         <Column fill onLayout={(event) => setCanvasWidth(fitCanvasWidth(event.nativeEvent.layout))}>
-          <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+          <Column
+            align="center"
+            justify={isTall ? 'center' : 'flex-end'}
+            style={StyleSheet.absoluteFill}
+          >
             {canvasWidth > 0 && renderCanvas(canvasWidth)}
           </Column>
         </Column>

@@ -51,5 +51,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.card,
   },
   selected: { borderColor: colors.action },
-  swatch: { aspectRatio: 1, borderRadius: RADIUS.pill },
+  swatch: { borderRadius: RADIUS.pill },
 }));

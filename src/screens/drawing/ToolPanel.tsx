@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 
-import { INK_COLORS } from '../../drawing/palette';
+import { INK_COLORS, STROKE_WIDTHS } from '../../drawing/palette';
 import { selectInk, selectWidth, type ToolSettings } from '../../drawing/tool-settings';
-import { createStylesHook, useTheme } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { Row } from '../../ui/Layout';
 import { SwatchPicker } from './SwatchPicker';
 import { INK_OPTIONS, TOOL_OPTIONS, WIDTH_OPTIONS } from './tool-labels';
 import { ToolPicker } from './ToolPicker';
 
-const WIDTH_DIAMETERS = { thin: SPACING.xxs, medium: SPACING.xs, thick: SPACING.md };
+/** Width swatches are as thick as their strokes would be on a canvas of this width. */
+const PREVIEW_CANVAS_WIDTH = 360;
 
 interface ToolPanelProps {
   settings: ToolSettings;
@@ -18,7 +19,6 @@ interface ToolPanelProps {
 
 export function ToolPanel({ settings, onChange }: ToolPanelProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const options = settings.options[settings.tool];
   return (
     <View style={styles.panel}>
@@ -36,10 +36,10 @@ export function ToolPanel({ settings, onChange }: ToolPanelProps) {
           options={WIDTH_OPTIONS}
           value={options.width}
           onChange={(width) => onChange(selectWidth(settings, width))}
-          getSwatchStyle={(width) => ({
-            width: WIDTH_DIAMETERS[width],
-            backgroundColor: colors.text,
-          })}
+          getSwatchStyle={(width) => [
+            styles.widthSwatch,
+            { height: STROKE_WIDTHS[width] * PREVIEW_CANVAS_WIDTH },
+          ]}
         />
       </Row>
     </View>
@@ -59,5 +59,15 @@ const useStyles = createStylesHook((colors) => ({
   },
   swatches: { borderTopWidth: SIZE.border, borderColor: colors.border },
   // The outline keeps the navy ink visible on the dark panel.
-  inkSwatch: { width: SPACING.xl, borderWidth: SIZE.border, borderColor: colors.muted },
+  inkSwatch: {
+    width: SPACING.xl,
+    height: SPACING.xl,
+    borderWidth: SIZE.border,
+    borderColor: colors.muted,
+  },
+  widthSwatch: {
+    width: SPACING.lg,
+    backgroundColor: colors.text,
+    transform: [{ rotate: '-45deg' }],
+  },
 }));

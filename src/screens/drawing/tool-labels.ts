@@ -12,8 +12,8 @@ export const TOOL_OPTIONS: { value: Tool; label: string }[] = [
 
 export const TOOL_HINTS: Record<Tool, string> = {
   pen: 'Draw or write',
-  shot: 'Drag a shot',
-  run: 'Drag a run',
+  shot: 'Drag to aim',
+  run: 'Drag to run',
   ourSide: 'Tap to place',
   theirSide: 'Tap to place',
   ball: 'Tap to place',
