@@ -1,13 +1,13 @@
 import { getToday } from '../core/dates';
 import { UserFacingError } from '../core/errors';
-import type { Journal } from '../core/journal';
+import type { JournalState } from '../db/journal-store-types';
 import type { CacheFiles } from '../device/device-types';
 import { yieldToEventLoop } from './batches';
 import { generateCsvChunks } from './export-csv';
 
 interface ExportInput {
   uid: string;
-  journal: Journal;
+  state: Pick<JournalState, 'status' | 'journal'>;
   cacheFiles: CacheFiles;
   signal?: AbortSignal;
 }
@@ -15,10 +15,14 @@ interface ExportInput {
 /** Replaces the previous export in the cache, and returns the cache path of the new one. */
 export async function writeExportFile({
   uid,
-  journal,
+  state: { status, journal },
   cacheFiles,
   signal,
 }: ExportInput): Promise<string> {
+  // The readable part of a damaged journal would pass for a complete export.
+  if (status !== 'ready') {
+    throw new UserFacingError('Your journal could not be read. Open Home to see what to do.');
+  }
   if (journal.records.length === 0) throw new UserFacingError('No records to export yet');
   const directory = `${uid}/spreadsheet`;
   const cachePath = `${directory}/courtjot-${getToday()}.csv`;

@@ -15,13 +15,26 @@ const MATCH_PLAY_TYPES = ['game', 'tournament'] as const;
 const TOURNAMENT_TYPES = ['tournament'] as const;
 
 const RECORD_FIELDS = {
-  date: { label: 'Date', aliases: ['date played', '날짜', '일자', '일시', 'when', 'day'] },
+  date: {
+    label: 'Date',
+    aliases: ['date played', 'date/time', '날짜', '일자', '일시', 'when', 'day'],
+  },
   type: { label: 'Type', aliases: ['record type', 'kind', 'category', 'activity', '구분', '종류'] },
   startTime: { label: 'Start time', aliases: ['start', 'time', '시작 시간', '시간'] },
   endTime: { label: 'End time', aliases: ['end', '종료 시간'] },
   duration: {
     label: 'Duration (minutes)',
-    aliases: ['minutes', 'mins', 'min', 'duration', 'length', 'hours', 'hrs', '소요 시간'],
+    aliases: [
+      'duration (min)',
+      'minutes',
+      'mins',
+      'min',
+      'duration',
+      'length',
+      'hours',
+      'hrs',
+      '소요 시간',
+    ],
   },
   place: {
     label: 'Place',

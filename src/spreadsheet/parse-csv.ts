@@ -1,4 +1,4 @@
-import { parse, type Parser, type ParseResult } from 'papaparse';
+import { parse } from 'papaparse';
 
 import { UserFacingError } from '../core/errors';
 import { isBlank } from '../core/text';
@@ -8,17 +8,30 @@ import { formatRowPosition, type SheetRow } from './sheet';
 export const DELIMITERS = [',', ';', '\t'] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
-const CHUNK_LENGTH = 128 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 
 /**
- * Outside quoted cells, converts line endings to LF and removes the spaces around a quoted cell.
- * Papa Parse accepts one line ending per file, and reads the quotes in `a, "b, c"` as text.
+ * Splits `text` between rows. Outside quoted cells, it converts line endings to LF and removes the
+ * spaces around a quoted cell: Papa Parse accepts one line ending per file, and reads the quotes
+ * in `a, "b, c"` as text.
  */
-function normalizeSyntax(text: string, delimiter: Delimiter): string {
+function* generateChunks(text: string, delimiter: Delimiter): Generator<string> {
   const boundary = String.raw`[${delimiter}\r\n]`;
   const quotedCell = `(?<=^|${boundary}) *("[^"]*(?:""[^"]*)*") *(?=${boundary}|$)`;
-  const pattern = new RegExp(String.raw`${quotedCell}|\r\n?`, 'g');
-  return text.replace(pattern, (_, cell: string | undefined) => cell ?? '\n');
+  let chunk = '';
+  let offset = 0;
+  for (const match of text.matchAll(new RegExp(String.raw`${quotedCell}|\r\n?|\n`, 'g'))) {
+    const [token, cell] = match;
+    chunk += text.slice(offset, match.index);
+    offset = match.index + token.length;
+    if (cell === undefined && chunk.length >= CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    } else {
+      chunk += cell ?? '\n';
+    }
+  }
+  yield chunk + text.slice(offset);
 }
 
 function countLineBreaks(cells: readonly string[]): number {
@@ -27,13 +40,13 @@ function countLineBreaks(cells: readonly string[]): number {
 
 /** Returns the non-empty rows at the start of `text`, ignoring syntax errors. */
 export function sampleRows(text: string, delimiter: Delimiter, rowCount: number): string[][] {
-  const sample = normalizeSyntax(text.slice(0, CHUNK_LENGTH), delimiter);
-  const { data } = parse<string[]>(sample, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
+  const [chunk = ''] = generateChunks(text, delimiter);
+  const { data } = parse<string[]>(chunk, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
   return data.slice(0, rowCount);
 }
 
 /** Calls `visitRow` for each non-empty row. An error thrown by `visitRow` stops the parse. */
-export function visitRows(
+export async function visitRows(
   text: string,
   delimiter: Delimiter,
   visitRow: (row: SheetRow) => void,
@@ -41,8 +54,10 @@ export function visitRows(
 ): Promise<void> {
   let lineNumber = 1;
   let rowNumber = 1;
-
-  async function visitChunk({ data, errors, meta }: ParseResult<string[]>): Promise<void> {
+  let parsedLength = 0;
+  for (const chunk of generateChunks(text, delimiter)) {
+    await yieldProgress(parsedLength / text.length, options);
+    const { data, errors } = parse<string[]>(chunk, { delimiter, newline: '\n' });
     for (const [index, cells] of data.entries()) {
       const row = { lineNumber, rowNumber, cells };
       // An unbalanced quote absorbs the following rows, so the rest of the file is unreliable.
@@ -55,20 +70,6 @@ export function visitRows(
       lineNumber += 1 + countLineBreaks(cells);
       rowNumber += 1;
     }
-    await yieldProgress(meta.cursor / Math.max(text.length, 1), options);
+    parsedLength += chunk.length;
   }
-
-  return new Promise((resolve, reject) => {
-    const config = {
-      delimiter,
-      newline: '\n' as const,
-      chunkSize: CHUNK_LENGTH,
-      chunk(result: ParseResult<string[]>, parser: Parser) {
-        parser.pause();
-        visitChunk(result).then(() => parser.resume(), reject);
-      },
-      complete: () => resolve(),
-    };
-    parse<string[]>(normalizeSyntax(text, delimiter), config);
-  });
 }

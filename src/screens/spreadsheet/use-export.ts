@@ -21,8 +21,8 @@ export function useExport() {
     const { signal } = controllerRef.current;
     setIsExporting(true);
     try {
-      const journal = await stores.journalStore.runExclusive(async (state) => state.journal);
-      const cachePath = await writeExportFile({ uid: stores.uid, journal, cacheFiles, signal });
+      const state = stores.journalStore.getState();
+      const cachePath = await writeExportFile({ uid: stores.uid, state, cacheFiles, signal });
       await sharing.shareFile(cachePath, 'text/csv');
     } catch (error) {
       if (!signal.aborted) handleError(error, 'Could not export. Try again.');

@@ -13,9 +13,21 @@ test('starts with a BOM and ends rows with CRLF, as Excel expects', () => {
   expect(exportCsv(createJournal([buildGame()]))).toMatch(/^\uFEFFDate,Type,.*\r\n.*\r\n$/);
 });
 
-test.each(['=1+1', '+ spin', '- low\n- wide', '@net', '\t=1', '007', '1/4', "'=1"])(
-  'marks the note %j as text',
-  (content) => expect(exportRow(buildGame({ content }))['What happened']).toBe(`'${content}`),
+test.each([
+  '=1+1',
+  '+ spin',
+  '- low\n- wide',
+  '@net',
+  '\t=1',
+  '007',
+  '1/4',
+  'May 3',
+  '6 pm',
+  '$20',
+  'true',
+  "'=1",
+])('marks the note %j as text', (content) =>
+  expect(exportRow(buildGame({ content }))['What happened']).toBe(`'${content}`),
 );
 
 test('marks a one-set score as text, which a spreadsheet would read as a date', () => {
@@ -36,15 +48,26 @@ test('describes the cycle of a lesson', () => {
   });
 });
 
-test('a second export replaces the first file', async () => {
-  const journal = createJournal(Array.from({ length: 1001 }, () => buildGame()));
-  const input = { uid: 'uid', journal, cacheFiles: createMemoryCacheFiles() };
-  await writeExportFile(input);
-  const csv = await input.cacheFiles.readText(await writeExportFile(input));
-  expect(parse(csv, { header: true, skipEmptyLines: true }).data).toHaveLength(1001);
-});
+describe('writeExportFile', () => {
+  const createInput = (journal, status = 'ready') => ({
+    uid: 'uid',
+    state: { status, journal },
+    cacheFiles: createMemoryCacheFiles(),
+  });
 
-test('refuses an empty journal', async () => {
-  const input = { uid: 'uid', journal: EMPTY_JOURNAL, cacheFiles: createMemoryCacheFiles() };
-  await expect(writeExportFile(input)).rejects.toThrow('No records to export yet');
+  test('a second export replaces the first file', async () => {
+    const input = createInput(createJournal(Array.from({ length: 1001 }, () => buildGame())));
+    await writeExportFile(input);
+    const csv = await input.cacheFiles.readText(await writeExportFile(input));
+    expect(parse(csv, { header: true, skipEmptyLines: true }).data).toHaveLength(1001);
+  });
+
+  test('refuses an empty journal', async () => {
+    await expect(writeExportFile(createInput(EMPTY_JOURNAL))).rejects.toThrow('No records');
+  });
+
+  test('refuses a damaged journal', async () => {
+    const input = createInput(createJournal([buildGame()]), 'damaged');
+    await expect(writeExportFile(input)).rejects.toThrow('could not be read');
+  });
 });

@@ -13,6 +13,7 @@ describe('bad rows', () => {
     ['The date is missing', { Date: '' }],
     ['Type: “Clinic” is not lesson, makeup, game or tournament', { Type: 'Clinic' }],
     ['Time: “evening” is not a time of day', { Time: 'evening' }],
+    ['Time: “1:30” needs am or pm', { Time: '1:30' }],
     ['End: “1:00” needs an earlier start time', { Start: '11:00', End: '1:00' }],
     ['Duration: “about 90” is not a clear duration', { Duration: 'about 90' }],
     ['601 minutes, over the limit of 600', { Type: 'Lesson', Minutes: '601' }],
