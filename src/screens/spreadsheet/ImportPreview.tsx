@@ -23,9 +23,8 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ fileName, sheet, pickButton }: ImportPreviewProps) {
-  const { choices, setChoices, questions, planning } = useImportPlan(sheet);
+  const { choices, setChoices, questions, planning, latestPlan } = useImportPlan(sheet);
   const { commitRecords, commitFraction } = useImportCommit();
-  const plan = planning.status === 'succeeded' ? planning.result : undefined;
 
   function renderFooter() {
     if (planning.status === 'running') {
@@ -36,6 +35,7 @@ export function ImportPreview({ fileName, sheet, pickButton }: ImportPreviewProp
     if (!choices.mapping.includes('date')) {
       return <Notice status="warning" message="Tap the column of dates and choose Date." />;
     }
+    const plan = planning.result;
     if (!plan) return <Notice status="warning" message="Answer above to see the preview." />;
     const recordCount = plan.newRecords.length;
     return (
@@ -62,11 +62,11 @@ export function ImportPreview({ fileName, sheet, pickButton }: ImportPreviewProp
   return (
     <ImportFrame fileName={fileName} footer={renderFooter()}>
       <QuestionList questions={questions} choices={choices} onChange={setChoices} />
-      {plan && (
+      {latestPlan && (
         <>
-          <ImportSummary plan={plan} sheet={sheet} mapping={choices.mapping} />
-          <ProblemList problems={plan.problems} />
-          <RecordSamples records={plan.newRecords} />
+          <ImportSummary plan={latestPlan} sheet={sheet} mapping={choices.mapping} />
+          <ProblemList problems={latestPlan.problems} />
+          <RecordSamples records={latestPlan.newRecords} />
         </>
       )}
       <ColumnList

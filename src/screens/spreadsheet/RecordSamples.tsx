@@ -1,12 +1,11 @@
 import { formatNumber, joinMetadata } from '../../core/format';
 import { listRecordFacts, listRecordNotes } from '../../core/record-details';
-import { TYPE_LABELS } from '../../core/record-labels';
 import { getRecordType, type JournalRecord } from '../../core/records';
-import { Badge } from '../../ui/Badge';
 import { DividedCard } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { TypeBadge } from '../records/TypeBadge';
 
 const SAMPLE_COUNT = 3;
 
@@ -36,7 +35,7 @@ function RecordSample({ record }: { record: JournalRecord }) {
     <Column accessible gap="xxs">
       <Row justify="space-between" gap="xs" wrap>
         <Text variant="label">{date}</Text>
-        <Badge label={TYPE_LABELS[type]} color={type} />
+        <TypeBadge type={type} />
       </Row>
       {otherFacts.length > 0 && (
         <Text variant="metadata" color="muted" numberOfLines={2}>

@@ -4,7 +4,7 @@ import { generateId } from '../../device/crypto';
 import { useJournalStore } from '../../journal/use-journal';
 import type { TaskOptions } from '../../spreadsheet/batches';
 import { createDefaultChoices, resolveSettings } from '../../spreadsheet/import-settings';
-import { planImport } from '../../spreadsheet/plan-import';
+import { planImport, type ImportPlan } from '../../spreadsheet/plan-import';
 import type { Sheet } from '../../spreadsheet/sheet';
 import { useTask } from './use-task';
 
@@ -25,5 +25,11 @@ export function useImportPlan(sheet: Sheet) {
   );
   const planning = useTask(createPlan, 'The rows could not be checked. Choose the file again.');
 
-  return { choices, setChoices, questions, planning };
+  // Displayed until the next plan is ready, so that a choice does not shift the scroll position.
+  const [latestPlan, setLatestPlan] = useState<ImportPlan>();
+  if (planning.status === 'succeeded' && planning.result !== latestPlan) {
+    setLatestPlan(planning.result);
+  }
+
+  return { choices, setChoices, questions, planning, latestPlan };
 }
