@@ -14,5 +14,5 @@ export function enableModalLabels(): void {
     for (const modal of document.querySelectorAll('[aria-modal]:not([aria-label])')) {
       modal.ariaLabel = modal.querySelector('[role=heading]')?.textContent ?? null;
     }
-  }).observe(document.body, { subtree: true, attributeFilter: ['role'] });
+  }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['role'] });
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useSession } from '../auth/session';
 import { getSignInHref } from '../auth/sign-in-route';
@@ -13,6 +13,9 @@ import { TABS, type TabDefinition } from './tabs';
 
 /** The distance from the bottom safe area to the top of the tab bar. */
 export const TAB_BAR_CLEARANCE = SIZE.tabBar + SPACING.sm;
+
+// iOS maps the tab role to no accessibility trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={tab.routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => openTab(tab)}
               style={styles.tab}

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { ColorSchemeContext } from './theme';
 import { COLORS, type ColorScheme } from './tokens';
@@ -14,6 +14,11 @@ interface ThemeProviderProps {
 export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  // System dialogs and share sheets follow the override too. Browsers lack this method.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   // The root view shows through during screen transitions and behind the keyboard.
   useEffect(() => {

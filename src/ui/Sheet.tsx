@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createStylesHook, useTheme } from '../theme/theme';
 import { OPACITY, RADIUS, SIZE, SPACING } from '../theme/tokens';
@@ -23,6 +24,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library does not reposition an open sheet when a tablet window is resized, so it remounts.
   const windowHeight = useWindowDimensions().height;
+  // The library's own keyboard handling relies on events that Android may not send to a modal.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   useEffect(() => {
     sheetRef.current?.show();
@@ -33,6 +36,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
       key={windowHeight}
       ref={sheetRef}
       onClose={onClose}
+      keyboardHandlerEnabled={false}
+      backdropProps={{ accessible: false }}
       containerStyle={styles.sheet}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={OPACITY.scrim}
@@ -47,6 +52,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
         />
         <Column style={styles.content}>{children}</Column>
       </ScrollView>
+      <View style={{ height: keyboardHeight }} />
     </ActionSheet>
   );
 }
