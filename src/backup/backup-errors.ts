@@ -6,7 +6,7 @@ const MESSAGES = {
   unreadableJournal: 'The journal could not be read, so it was not backed up.',
   journalTooLarge: 'This journal is over the 1 GB that a backup can hold.',
   stagingPurged: 'The phone cleared its temporary files during the backup. Try again.',
-  notBackupFile: 'This is not a Courtjot backup file. Choose one that ends in .courtjot.',
+  notBackupFile: 'This is not a Courtjot backup. Choose a .courtjot file.',
   fileTooLarge: 'This file is over the 1 GB that a backup can hold.',
   newerFormat: 'This backup was made by a newer version of Courtjot. Update the app to restore it.',
   incomplete: 'Part of this backup is missing. Nothing on this phone was changed.',

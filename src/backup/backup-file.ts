@@ -57,6 +57,8 @@ export async function writeBackupFile(
 }
 
 async function readText(file: PickedFile, offset: number, length: number): Promise<string> {
+  // A phone reads and writes these files synchronously, which would starve progress and Cancel.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   return new TextDecoder().decode(await file.readBytes(offset, length));
 }
 

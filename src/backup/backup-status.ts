@@ -54,7 +54,10 @@ export function isReminderDue(
   today: LocalDate,
 ): boolean {
   if (count === 0 || oldestAt === undefined) return false;
-  const baseline = dismissedReminder ?? { date: toLocalDate(oldestAt), changeCount: 0 };
+  const oldestDate = toLocalDate(oldestAt);
+  // An earlier dismissal concerned changes that have since been deleted.
+  const isDismissed = dismissedReminder !== undefined && dismissedReminder.date >= oldestDate;
+  const baseline = isDismissed ? dismissedReminder : { date: oldestDate, changeCount: 0 };
   return (
     count - baseline.changeCount >= REMINDER_CHANGE_COUNT ||
     addDays(baseline.date, REMINDER_AGE_DAYS) <= today

@@ -28,4 +28,5 @@ export async function readLines(
       if (trimmedLine !== '') await handleLine(trimmedLine);
     }
   }
+  onProgress?.(1);
 }

@@ -15,7 +15,7 @@ export function assertKnownFormat(format: number): void {
 
 const hasDuplicates = (ids: string[]) => new Set(ids).size < ids.length;
 
-/** A lesson may name an absent cycle: a journal that was salvaged from damage can hold one. */
+/** `cycleId` is not checked: one dangling reference is no reason to refuse every note. */
 function isConsistent({ records, cycles }: Journal, drawingRecordIds: string[]): boolean {
   const recordIds = new Set(records.map((record) => record.id));
   return (
@@ -23,9 +23,14 @@ function isConsistent({ records, cycles }: Journal, drawingRecordIds: string[]):
     !hasDuplicates(cycles.map((cycle) => cycle.id)) &&
     !hasDuplicates(drawingRecordIds) &&
     drawingRecordIds.every((id) => recordIds.has(id)) &&
-    cycles.filter((cycle) => cycle.status === 'active').length <= 1 &&
-    records.filter((record) => record.pinnedAt !== undefined).length <= MAX_PINNED_COUNT
+    cycles.filter((cycle) => cycle.status === 'active').length <= 1
   );
+}
+
+/** A journal that was recovered from damage can exceed `MAX_PINNED_COUNT`. */
+function unpinSurplusRecords(records: JournalRecord[]): void {
+  const pinnedRecords = records.filter((record) => record.pinnedAt !== undefined);
+  for (const record of pinnedRecords.slice(MAX_PINNED_COUNT)) delete record.pinnedAt;
 }
 
 /** Checks the staged chunks against `manifest`, and returns their journal without its drawings. */
@@ -51,6 +56,7 @@ export async function verifyBackup(
     else drawingRecordIds.push(value.recordId);
   });
 
+  unpinSurplusRecords(records);
   const journal = { records, cycles };
   if (records.length !== manifest.recordCount || !isConsistent(journal, drawingRecordIds)) {
     throw new BackupError('invalidContent');

@@ -22,3 +22,8 @@ test.each([
 ])('with %i changes, 12 dismissed on 2027-01-20, due on %s is %s', (count, today, expected) => {
   expect(isReminderDue({ count, oldestAt: OLDEST_AT }, DISMISSED, today)).toBe(expected);
 });
+
+test('a dismissal that precedes every pending change is ignored', () => {
+  const oldestAt = new Date(2027, 5, 1, 12).toISOString();
+  expect(isReminderDue({ count: 1, oldestAt }, DISMISSED, '2027-06-01')).toBe(false);
+});

@@ -77,7 +77,6 @@ test.each([
   ['a lesson of 601 minutes', buildRecordItems(buildLesson({ durationMin: 601 }))],
   ['a tournament of one team', buildRecordItems(buildTournament({ teamCount: 1 }))],
   ['21 matches', buildRecordItems(buildGame({ matches: Array(21).fill(buildMatch()) }))],
-  ['four pins', buildRecordItems(...[1, 2, 3, 4].map(() => buildGame({ pinnedAt: TIMESTAMP })))],
   ['two active cycles', buildCycleItems(buildCycle(), buildCycle())],
   ['a cycle of 101 sessions', buildCycleItems(buildCycle({ totalSessions: 101 }))],
   ['a drawing without a record', buildDrawingItems({ recordId: buildGame().id })],
@@ -94,6 +93,14 @@ test('a drawing of exactly 30,000 points is accepted', async () => {
   const items = buildDrawingItems({}, { points: Array(30_000).fill([0, 1]) });
   await restoreFileText(device, await buildFileText(items));
   expect(device.drawingStore.pngs.size).toBe(1);
+});
+
+test('pins past the limit are dropped and their records kept', async () => {
+  const device = await launchDevice();
+  const games = Array.from({ length: 4 }, () => buildGame({ pinnedAt: TIMESTAMP }));
+  await restoreFileText(device, await buildFileText(buildRecordItems(...games)));
+  const pins = device.store.getState().journal.records.map((record) => record.pinnedAt);
+  expect(pins.sort()).toEqual([TIMESTAMP, TIMESTAMP, TIMESTAMP, undefined]);
 });
 
 test('a file over the size limit is refused after reading only its header', async () => {

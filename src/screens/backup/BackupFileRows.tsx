@@ -9,12 +9,13 @@ export function RestoreFileRow({ onPress }: { onPress(): void }) {
     <SettingsRow
       icon="folder-open"
       label="Restore from file"
-      subtitle="Open a backup file that you saved"
+      subtitle="Open a saved backup file"
       onPress={onPress}
     />
   );
 }
 
+/** A job's panel replaces its row: below the row, it could be hidden by the tab bar. */
 export function BackupFileRows() {
   const job = useJobState();
   const actions = useBackupActions();
@@ -23,15 +24,21 @@ export function BackupFileRows() {
 
   return (
     <>
-      <SettingsRow
-        icon="archive"
-        label="Save backup file"
-        subtitle="Everything, with no connection needed"
-        onPress={startBackup}
-      />
-      {job?.kind === 'fileBackup' && <JobPanel job={job} />}
-      <RestoreFileRow onPress={startRestore} />
-      {job?.kind === 'fileRestore' && <JobPanel job={job} />}
+      {job?.kind === 'fileBackup' ? (
+        <JobPanel job={job} />
+      ) : (
+        <SettingsRow
+          icon="archive"
+          label="Save backup file"
+          subtitle="Everything, with no connection needed"
+          onPress={startBackup}
+        />
+      )}
+      {job?.kind === 'fileRestore' ? (
+        <JobPanel job={job} />
+      ) : (
+        <RestoreFileRow onPress={startRestore} />
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ const PHASE_LABELS: Record<JobPhase, string> = {
   uploading: 'Uploading',
   downloading: 'Downloading',
   copying: 'Copying',
-  checking: 'Checking the backup',
+  checking: 'Checking',
   restoring: 'Restoring',
 };
 
