@@ -6,7 +6,6 @@ import { cacheFiles } from './browser/cache-files';
 import { CoveredScreenStyle } from './browser/CoveredScreenStyle';
 import { DateTimePicker } from './browser/DateTimePicker';
 import { drawingStore, readAllPngs } from './browser/drawing-store';
-import { enableGrowingInputs, enableModalLabels } from './browser/page-setup';
 import { sharing } from './browser/sharing';
 import { storage } from './browser/storage';
 import { createDevServices } from './dev-services';
@@ -16,9 +15,6 @@ const services = createDevServices(
   { storage, drawingStore, cacheFiles, sharing, network, DateTimePicker },
   browserLocalPersistence,
 );
-
-enableGrowingInputs();
-enableModalLabels();
 
 // Browser tests seed, inspect and fail the stand-ins through this global.
 Object.assign(globalThis, { courtjot: { services, readAllPngs, renderSketchPng } });
