@@ -1,3 +1,4 @@
+import type { TaskOptions } from '../core/cancellation';
 import type { Timestamp } from '../core/dates';
 
 /** The `pruneBackups` Cloud Function deletes older backups after each upload. */
@@ -20,22 +21,17 @@ export interface BackupMeta extends BackupManifest {
   createdAt: Timestamp;
 }
 
-export interface ProgressOptions {
-  signal?: AbortSignal;
-  onProgress?(fraction: number): void;
-}
-
 export interface BackupLocation {
   uid: string;
   backupId: string;
 }
 
-export interface UploadRequest extends BackupLocation, ProgressOptions {
+export interface UploadRequest extends BackupLocation, TaskOptions {
   manifest: BackupManifest;
   readChunk(index: number): Promise<string>;
 }
 
-export interface DownloadRequest extends BackupLocation, ProgressOptions {
+export interface DownloadRequest extends BackupLocation, TaskOptions {
   chunkCount: number;
   /** Called in any order, and not at all for a chunk that the server lacks. */
   writeChunk(index: number, data: string): Promise<void>;

@@ -2,7 +2,7 @@ import { FirebaseError } from 'firebase/app';
 
 import { UserFacingError } from '../core/errors';
 import { applyTimeout, TimeoutError } from '../core/timeout';
-import { rejectOnAbort } from './cancellation';
+import { rejectOnAbort } from '../core/cancellation';
 
 export interface RequestTimeouts {
   /** For a request that carries no chunk. */

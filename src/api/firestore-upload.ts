@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore/lite';
 
 import type { BackupMeta, UploadRequest } from './backup-service';
-import { throwIfAborted } from './cancellation';
+import { throwIfAborted } from '../core/cancellation';
 import {
   getChunksRef,
   getMetaRef,

@@ -2,6 +2,7 @@ import type { Account, Credentials } from '../api/account-service';
 import type { Services } from '../bootstrap/services';
 import { getTimestamp } from '../core/dates';
 import { UserFacingError } from '../core/errors';
+import { createObservableState } from '../core/observable-state';
 import { applyTimeout } from '../core/timeout';
 import { createUserCache, type CachedUser } from './cached-user';
 
@@ -27,14 +28,12 @@ export function createSessionStore(
   initialUser: CachedUser | undefined,
 ): SessionStore {
   const userCache = createUserCache(storage);
-  const listeners = new Set<() => void>();
-  let user: CachedUser | undefined;
+  const { getState: getUser, setState, subscribe } = createObservableState(initialUser);
   let cacheWrite: Promise<void> | undefined;
 
-  function setUser(nextUser: CachedUser | undefined) {
-    user = nextUser;
+  function setUser(user: CachedUser | undefined) {
     crashReporter.setUserId(user?.uid);
-    listeners.forEach((listener) => listener());
+    setState(user);
   }
 
   async function requireConnection(message: string) {
@@ -46,7 +45,7 @@ export function createSessionStore(
     const account = await request.catch(() => undefined);
     // A retry may be caching the same account right now.
     await cacheWrite?.catch(() => undefined);
-    if (account && account.uid !== user?.uid) await accounts.signOut();
+    if (account && account.uid !== getUser()?.uid) await accounts.signOut();
   }
 
   async function authenticate(sendRequest: () => Promise<Account>) {
@@ -63,14 +62,11 @@ export function createSessionStore(
     }
   }
 
-  setUser(initialUser);
+  crashReporter.setUserId(initialUser?.uid);
 
   return {
-    getUser: () => user,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getUser,
+    subscribe,
     signIn: (credentials) => authenticate(() => accounts.signIn(credentials)),
     createAccount: (credentials) => authenticate(() => accounts.createAccount(credentials)),
     async sendPasswordReset(email) {

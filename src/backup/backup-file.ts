@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { throwIfAborted } from '../api/cancellation';
+import { throwIfAborted, yieldToEventLoop } from '../core/cancellation';
 import { getTimestamp, getToday } from '../core/dates';
 import type { PickedFile } from '../device/device-types';
 import type { BackupContext, JobControls } from './backup-context';
@@ -58,7 +58,7 @@ export async function writeBackupFile(
 
 async function readText(file: PickedFile, offset: number, length: number): Promise<string> {
   // A phone reads and writes these files synchronously, which would starve progress and Cancel.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   return new TextDecoder().decode(await file.readBytes(offset, length));
 }
 

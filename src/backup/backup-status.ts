@@ -2,7 +2,7 @@ import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../core/da
 import type { PendingChanges } from '../db/journal-store-types';
 import { createStoredValue, getAccountKey } from '../db/stored-value';
 import type { BackupContext } from './backup-context';
-import { createObservableState } from './observable-state';
+import { createObservableState } from '../core/observable-state';
 
 const REMINDER_CHANGE_COUNT = 10;
 const REMINDER_AGE_DAYS = 14;
@@ -21,7 +21,9 @@ export function createBackupStatusStore(
   reportError: (error: unknown) => void,
 ) {
   const stored = createStoredValue<BackupStatus>(storage, getAccountKey(uid, 'backup-status'));
-  const { getState, setState, subscribe } = createObservableState<BackupStatus>();
+  const { getState, setState, subscribe } = createObservableState<BackupStatus | undefined>(
+    undefined,
+  );
 
   async function load() {
     const status = await stored.read().catch(reportError);

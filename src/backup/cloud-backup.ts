@@ -1,5 +1,5 @@
 import type { BackupMeta } from '../api/backup-service';
-import { CancelledError, rejectOnAbort } from '../api/cancellation';
+import { CancelledError, rejectOnAbort } from '../core/cancellation';
 import type { BackupContext, JobControls } from './backup-context';
 import { BackupError } from './backup-errors';
 import { findShrinkWarning } from './backup-warnings';

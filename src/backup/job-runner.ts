@@ -1,7 +1,7 @@
-import { CancelledError } from '../api/cancellation';
+import { CancelledError } from '../core/cancellation';
 import type { JobControls, JobPhase } from './backup-context';
 import { isRetryable } from './backup-errors';
-import { createObservableState } from './observable-state';
+import { createObservableState } from '../core/observable-state';
 
 export type JobKind = 'cloudBackup' | 'cloudRestore' | 'fileBackup' | 'fileRestore';
 
@@ -17,7 +17,7 @@ export type JobState =
 
 /** Runs one backup or restore at a time, independently of any screen. */
 export function createJobRunner() {
-  const { getState, setState, subscribe } = createObservableState<JobState>();
+  const { getState, setState, subscribe } = createObservableState<JobState | undefined>(undefined);
   let activeRun: { controller: AbortController; completion: Promise<void> } | undefined;
 
   async function runJob(job: Job, signal: AbortSignal) {

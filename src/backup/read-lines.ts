@@ -1,11 +1,10 @@
-import type { ProgressOptions } from '../api/backup-service';
-import { throwIfAborted } from '../api/cancellation';
+import { throwIfAborted, type TaskOptions } from '../core/cancellation';
 import { BackupError } from './backup-errors';
 
 // Bounds memory on input without line breaks. The longest real line, a drawing, is far shorter.
 const MAX_LINE_LENGTH = 16 * 1024 * 1024;
 
-export interface TextSource extends ProgressOptions {
+export interface TextSource extends TaskOptions {
   blockCount: number;
   readBlock(index: number): Promise<string>;
 }

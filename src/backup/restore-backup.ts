@@ -1,5 +1,5 @@
 import type { BackupMeta } from '../api/backup-service';
-import { CancelledError, throwIfAborted } from '../api/cancellation';
+import { CancelledError, throwIfAborted } from '../core/cancellation';
 import { createJournal } from '../core/journal';
 import type { AddDrawing } from '../db/journal-store-types';
 import type { BackupContext, JobControls } from './backup-context';

@@ -1,6 +1,7 @@
 import type { BackupManifest } from '../api/backup-service';
-import { throwIfAborted } from '../api/cancellation';
+import { throwIfAborted } from '../core/cancellation';
 import type { JournalRecord } from '../core/records';
+import { ignoreCorruptRow } from '../db/drawing-repository';
 import type { JournalState, JournalStore } from '../db/journal-store-types';
 import type { JobControls } from './backup-context';
 import { BackupError } from './backup-errors';
@@ -10,11 +11,6 @@ import { createChunkWriter, type StagingArea } from './staging-area';
 export function assertHasContent({ status, journal }: JournalState): void {
   if (status !== 'ready') throw new BackupError('unreadableJournal');
   if (journal.records.length + journal.cycles.length === 0) throw new BackupError('emptyJournal');
-}
-
-/** A corrupt Drawing row must not block every future backup. A failed read can be retried. */
-function ignoreCorruptRow(error: unknown): undefined {
-  if (!(error instanceof SyntaxError)) throw error;
 }
 
 async function readBackupDrawing(

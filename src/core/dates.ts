@@ -50,7 +50,8 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function isValidDate(text: string): boolean {
-  if (!/^[12]\d{3}-\d{2}-\d{2}$/.test(text)) return false;
+  // The month is checked here because Hermes can roll month 13 over instead of rejecting it.
+  if (!/^[12]\d{3}-(0[1-9]|1[0-2])-\d{2}$/.test(text)) return false;
   return new Date(`${text}T00:00:00Z`).getUTCDate() === Number(text.slice(8));
 }
 

@@ -40,12 +40,11 @@ export function formatMonth(month: LocalMonth): string {
   return `${getMonthName(month)} ${month.slice(0, 4)}`;
 }
 
-/** "Fri 3 Apr 2026"; the year is omitted when it equals the year of `referenceDate`. */
-export function formatDate(date: LocalDate, referenceDate?: LocalDate): string {
+/** "Fri 3 Apr 2026" */
+export function formatDate(date: LocalDate): string {
   const weekday = WEEKDAY_NAMES[getWeekday(date)]?.slice(0, 3);
-  const text = `${weekday} ${Number(date.slice(8))} ${getMonthName(date).slice(0, 3)}`;
-  const year = date.slice(0, 4);
-  return referenceDate?.startsWith(year) ? text : `${text} ${year}`;
+  const month = getMonthName(date).slice(0, 3);
+  return `${weekday} ${Number(date.slice(8))} ${month} ${date.slice(0, 4)}`;
 }
 
 /** "Friday 3 April 2026" */

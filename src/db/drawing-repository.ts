@@ -12,6 +12,11 @@ import { createJournalKeys } from './journal-keys';
 import type { AddDrawing, JournalStoreDependencies } from './journal-store-types';
 import { createStoredValue } from './stored-value';
 
+/** For `catch`: a corrupt row must not block edits and backups forever. A failed read rethrows. */
+export function ignoreCorruptRow(error: unknown): undefined {
+  if (!(error instanceof SyntaxError)) throw error;
+}
+
 /** Reads and writes a drawing's two halves: its row and its PNG. */
 export function createDrawingRepository(dependencies: JournalStoreDependencies) {
   const { uid, storage, drawingStore, renderPng, generateId, reportError } = dependencies;

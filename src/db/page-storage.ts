@@ -1,4 +1,4 @@
-import { splitIntoBatches } from './batches';
+import { splitIntoBatches } from '../core/batches';
 import type { PageLocations } from './journal-head';
 import type { JournalKeys } from './journal-keys';
 import { parsePage, type Pages } from './journal-pages';

@@ -1,3 +1,4 @@
+import { createObservableState } from '../core/observable-state';
 import { createJournalKeys } from './journal-keys';
 import { createEmptySnapshot, toJournalState, type JournalSnapshot } from './journal-snapshot';
 import type { JournalState } from './journal-store-types';
@@ -8,16 +9,14 @@ import { getWriteCoordinator } from './write-coordinator';
 /** Holds the current snapshot and notifies subscribers when it changes. */
 export function createSnapshotCache(storage: KeyValueStorage, uid: string) {
   const coordinator = getWriteCoordinator(storage, uid);
-  const listeners = new Set<() => void>();
   let snapshot = createEmptySnapshot('loading');
-  let state = toJournalState(snapshot);
+  const { getState, setState, subscribe } = createObservableState(toJournalState(snapshot));
   let seenHeadChangeCount = coordinator.headChangeCount;
 
   function publishSnapshot(next: JournalSnapshot): void {
     snapshot = next;
-    state = toJournalState(next);
     seenHeadChangeCount = coordinator.headChangeCount;
-    listeners.forEach((listener) => listener());
+    setState(toJournalState(next));
   }
 
   async function reloadSnapshot(): Promise<void> {
@@ -36,13 +35,8 @@ export function createSnapshotCache(storage: KeyValueStorage, uid: string) {
     return snapshot;
   }
 
-  function subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  }
-
   return {
-    getState: () => state,
+    getState,
     getSnapshot: () => snapshot,
     subscribe,
     publishSnapshot,

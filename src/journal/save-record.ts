@@ -4,6 +4,7 @@ import type { EditorContent } from '../core/editor-content';
 import { findRecord } from '../core/journal';
 import { planSaveRecord } from '../core/record-changes';
 import { toRecord } from '../core/record-form';
+import { ignoreCorruptRow } from '../db/drawing-repository';
 import type { JournalStore } from '../db/journal-store-types';
 import { generateId } from '../device/crypto';
 
@@ -12,7 +13,7 @@ async function isStoredSketch(
   drawingId: string | undefined,
   sketch: Sketch | undefined,
 ): Promise<boolean> {
-  const stored = drawingId ? await store.readDrawing(drawingId) : undefined;
+  const stored = drawingId ? await store.readDrawing(drawingId).catch(ignoreCorruptRow) : undefined;
   const edited = sketch && serializeSketch(sketch);
   return stored?.strokesJson === edited?.strokesJson && stored?.background === edited?.background;
 }

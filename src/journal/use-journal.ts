@@ -1,8 +1,10 @@
 import { createContext, useContext, useSyncExternalStore } from 'react';
 
 import { EMPTY_JOURNAL, type Journal } from '../core/journal';
+import { createObservableState } from '../core/observable-state';
 import type { DraftStore } from '../db/draft-store';
 import type { JournalState, JournalStore } from '../db/journal-store-types';
+import { NO_PENDING_CHANGES } from '../db/pending-changes';
 
 export interface AccountStores {
   uid: string;
@@ -12,17 +14,12 @@ export interface AccountStores {
 
 export const AccountStoresContext = createContext<AccountStores | undefined>(undefined);
 
-const VISITOR_STATE: JournalState = {
+const VISITOR_STORE = createObservableState<JournalState>({
   status: 'ready',
   journal: EMPTY_JOURNAL,
   revision: 0,
-  pendingChanges: { count: 0 },
-};
-
-const VISITOR_STORE: Pick<JournalStore, 'getState' | 'subscribe'> = {
-  getState: () => VISITOR_STATE,
-  subscribe: () => () => undefined,
-};
+  pendingChanges: NO_PENDING_CHANGES,
+});
 
 /** Undefined for a visitor. */
 export function useAccountStores(): AccountStores | undefined {

@@ -1,16 +1,6 @@
+import { yieldToEventLoop, type TaskOptions } from '../core/cancellation';
+
 const BATCH_SIZE = 500;
-
-export interface TaskOptions {
-  onProgress?(fraction: number): void;
-  /** Aborting rejects the task at its next batch. */
-  signal?: AbortSignal;
-}
-
-/** Lets the app render and handle touches. */
-export async function yieldToEventLoop(signal: AbortSignal | undefined): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  if (signal?.aborted) throw new Error('The task was aborted by its signal');
-}
 
 export function yieldProgress(fraction: number, options: TaskOptions): Promise<void> {
   options.onProgress?.(fraction);

@@ -1,6 +1,7 @@
 import type { Journal } from '../core/journal';
 import type { JournalRecord } from '../core/records';
-import { scaleProgress, visitInBatches, type TaskOptions } from './batches';
+import type { TaskOptions } from '../core/cancellation';
+import { scaleProgress, visitInBatches } from './batches';
 import { MATCH_KEYS } from './fields';
 import { flattenRecord, TEXT_FIELDS } from './flat-record';
 import { normalizeText } from './sheet';

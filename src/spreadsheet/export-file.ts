@@ -2,7 +2,7 @@ import { getToday } from '../core/dates';
 import { UserFacingError } from '../core/errors';
 import type { JournalState } from '../db/journal-store-types';
 import type { CacheFiles } from '../device/device-types';
-import { yieldToEventLoop } from './batches';
+import { yieldToEventLoop } from '../core/cancellation';
 import { generateCsvChunks } from './export-csv';
 
 interface ExportInput {

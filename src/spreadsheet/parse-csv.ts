@@ -2,7 +2,8 @@ import { parse } from 'papaparse';
 
 import { UserFacingError } from '../core/errors';
 import { isBlank } from '../core/text';
-import { yieldProgress, type TaskOptions } from './batches';
+import type { TaskOptions } from '../core/cancellation';
+import { yieldProgress } from './batches';
 import { formatRowPosition, type SheetRow } from './sheet';
 
 export const DELIMITERS = [',', ';', '\t'] as const;

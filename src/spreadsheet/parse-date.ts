@@ -24,8 +24,6 @@ const PART_SEPARATOR_PATTERN = /(?:st|nd|rd|th)?(?: of)?[ ,./년월일‐-―-]+
 const CENTURY_PIVOT = 69;
 
 function buildDate(year: string, month: string, day: string): LocalDate | undefined {
-  // Hermes's date parser can roll month 25 over into a later year instead of rejecting it.
-  if (!MONTH_NAMES[Number(month) - 1]) return undefined;
   const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
   const fullYear = year.length === 2 ? century + year : year;
   const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;

@@ -5,6 +5,7 @@ import {
   getButton,
   getField,
   launchApp,
+  listStoredKeys,
   openTab,
   startSignedIn,
   test,
@@ -180,4 +181,18 @@ test.describe('on Calendar', () => {
     await page.getByRole('checkbox', { name: 'Yesterday' }).click();
     await expect(getField(page, 'Date')).toHaveValue('2027-09-14');
   });
+});
+
+test('a record whose strokes are corrupt can be edited and keeps its picture', async ({ page }) => {
+  const game = buildGame({ drawingId: 'drawing' });
+  const sketch = {
+    background: 'court',
+    strokes: [{ color: '#0E1729', width: 0.01, points: [[0.5, 0.5]] }],
+  };
+  await startSignedIn(page, { records: [game], sketches: new Map([['drawing', sketch]]) });
+  const rowKey = (await listStoredKeys(page)).find((key) => key.includes('/drawing/'));
+  await page.evaluate((key) => courtjot.services.storage.setItem(key, '{"id'), rowKey);
+  await launchApp(page, `/form/edit/${game.id}`);
+  await saveForm(page, { Place: 'New court' });
+  await expect(page.getByRole('img', { name: 'Drawing', exact: true })).toBeAttached();
 });

@@ -1,4 +1,4 @@
-import { CancelledError } from '../../src/api/cancellation';
+import { CancelledError } from '../../src/core/cancellation';
 import { backUpToCloud, restoreFromCloud } from '../../src/backup/cloud-backup';
 import { registerAccount } from '../emulator/client';
 import { getAdminBackups, launchCloudDevice } from '../support/backup/cloud-device';

@@ -1,4 +1,4 @@
-import { CancelledError } from '../../src/api/cancellation';
+import { CancelledError } from '../../src/core/cancellation';
 import { DEFAULT_TIMEOUTS } from '../../src/api/firestore-request';
 import { backUpToCloud } from '../../src/backup/cloud-backup';
 import { registerAccount } from '../emulator/client';

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { rejectOnAbort } from '../../api/cancellation';
+import { rejectOnAbort } from '../../core/cancellation';
 import { BackupError } from '../backup-errors';
 import { createJobRunner } from '../job-runner';
 

@@ -2,7 +2,7 @@ import { exportFileText, restoreFileText } from '../../../test/support/backup/ba
 import { createControls, launchDevice } from '../../../test/support/backup/device';
 import { readContent, seedJournal } from '../../../test/support/backup/journal-content';
 import { buildGame } from '../../../test/support/builders';
-import { CancelledError } from '../../api/cancellation';
+import { CancelledError } from '../../core/cancellation';
 import { createJournalKeys } from '../../db/journal-keys';
 
 let source;

@@ -3,6 +3,7 @@ import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { BackupContext } from '../../backup/backup-context';
 import type { BackupStatus, BackupStatusStore } from '../../backup/backup-status';
 import type { JobRunner, JobState } from '../../backup/job-runner';
+import { createObservableState } from '../../core/observable-state';
 import type { DraftStore } from '../../db/draft-store';
 
 export interface AccountBackup {
@@ -14,7 +15,7 @@ export interface AccountBackup {
 
 export const AccountBackupContext = createContext<AccountBackup | undefined>(undefined);
 
-const VISITOR_STORE = { getState: () => undefined, subscribe: () => () => undefined };
+const VISITOR_STORE = createObservableState(undefined);
 
 /** Undefined for a visitor. */
 export function useAccountBackup(): AccountBackup | undefined {

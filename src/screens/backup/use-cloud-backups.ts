@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { BackupMeta } from '../../api/backup-service';
-import { CancelledError } from '../../api/cancellation';
+import { CancelledError } from '../../core/cancellation';
 import { listCloudBackups } from '../../backup/cloud-backup';
 import { useErrorDescriber } from '../../bootstrap/use-error-handler';
 import { requireAccountBackup, useAccountBackup } from './use-account-backup';

@@ -46,6 +46,7 @@ export function HomeScreen() {
   const chooser = useTypeChooser(today);
   const cards = useMemo(() => selectCards(journal), [journal]);
   const pinnedRecords = useMemo(() => selectPinnedRecords(journal), [journal]);
+  const isEmpty = journal.records.length === 0;
   // The deck returns to its first card whenever a card is added, removed or moved.
   const deckKey = cards.map((card) => card.id).join();
 
@@ -55,6 +56,7 @@ export function HomeScreen() {
       subtitle={formatLongDate(today)}
       overlay={<AddRecordButton chooser={chooser} />}
     >
+      {isEmpty && <BackupNotice />}
       <Section title="Before you play">
         {cards.length > 0 ? (
           <CueDeck key={deckKey} cards={cards} />
@@ -67,7 +69,7 @@ export function HomeScreen() {
         <CycleTile />
       </Grid>
       {pinnedRecords.length > 0 && <FocusStrip records={pinnedRecords} />}
-      <BackupNotice />
+      {!isEmpty && <BackupNotice />}
       <RecentRecords />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { buildDefaultValues } from '../../core/form-defaults';
 import { findRecord } from '../../core/journal';
 import { toFormValues } from '../../core/record-form';
 import { getRecordType, RECORD_TYPES } from '../../core/records';
+import { ignoreCorruptRow } from '../../db/drawing-repository';
 import { generateId } from '../../device/crypto';
 import { useJournal, useJournalStore } from '../../journal/use-journal';
 import { NotFoundScreen } from '../fallback/NotFoundScreen';
@@ -40,7 +41,9 @@ export function EditRecordScreen() {
     <EditorLoader
       key={id}
       loadContent={async () => {
-        const drawing = record.drawingId ? await readDrawing(record.drawingId) : undefined;
+        const drawing = record.drawingId
+          ? await readDrawing(record.drawingId).catch(ignoreCorruptRow)
+          : undefined;
         return {
           id,
           type: getRecordType(record),

@@ -3,7 +3,7 @@ import { formatCount, formatDate, joinMetadata } from '../../core/format';
 import type { Tournament } from '../../core/records';
 import type { CompletedCycle, Season } from '../../core/season';
 import { Section } from '../../ui/Section';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../../ui/ExpandableList';
 import { SeasonRow } from './SeasonRow';
 
 function renderTournament({ id, name, finalResult, date, teamCount }: Tournament) {

@@ -8,7 +8,7 @@ import { countOutcomes, formatOutcomes } from '../../core/season-outcomes';
 import type { IconName } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../../ui/ExpandableList';
 import { OutcomeBar } from './OutcomeBar';
 import { SeasonRow } from './SeasonRow';
 

@@ -11,6 +11,7 @@ import { useDialog } from '../../ui/DialogProvider';
 import { Section } from '../../ui/Section';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { useToast } from '../../ui/ToastProvider';
+import { useAccountBackup } from '../backup/use-account-backup';
 
 function describeDeletion({ journal, pendingChanges }: JournalState): string {
   const removal = `This removes ${formatCount(journal.records.length, 'record')} from this phone, with your cycles and drawings.`;
@@ -21,6 +22,7 @@ function describeDeletion({ journal, pendingChanges }: JournalState): string {
 export function DeletionSection() {
   const { cacheFiles } = useServices();
   const { uid, journalStore, draftStore } = useRequiredAccountStores();
+  const backup = useAccountBackup();
   const { confirm } = useDialog();
   const showToast = useToast();
   const handleError = useErrorHandler();
@@ -37,6 +39,7 @@ export function DeletionSection() {
     playHaptic('delete');
     setIsDeleting(true);
     try {
+      await backup?.jobRunner.cancel();
       await journalStore.deleteAllData();
       await draftStore.remove();
       await cacheFiles.removeDirectory(uid);

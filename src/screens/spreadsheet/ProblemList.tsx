@@ -4,7 +4,7 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { ExpandableList } from '../season/ExpandableList';
+import { ExpandableList } from '../../ui/ExpandableList';
 
 function renderProblem(problem: RowProblem) {
   return (

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { generateId } from '../../device/crypto';
 import { useJournalStore } from '../../journal/use-journal';
-import type { TaskOptions } from '../../spreadsheet/batches';
+import type { TaskOptions } from '../../core/cancellation';
 import { createDefaultChoices, resolveSettings } from '../../spreadsheet/import-settings';
 import { planImport, type ImportPlan } from '../../spreadsheet/plan-import';
 import type { Sheet } from '../../spreadsheet/sheet';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useErrorDescriber } from '../../bootstrap/use-error-handler';
-import type { TaskOptions } from '../../spreadsheet/batches';
+import type { TaskOptions } from '../../core/cancellation';
 
 type Task<Result> = (options: TaskOptions) => Promise<Result>;
 

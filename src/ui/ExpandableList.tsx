@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../ui/Button';
+import { Button } from './Button';
 
 const INITIAL_ITEM_COUNT = 4;
 const BATCH_SIZE = 30;

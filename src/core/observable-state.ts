@@ -1,11 +1,11 @@
-/** A value for `useSyncExternalStore`, initially undefined. */
-export function createObservableState<State>() {
+/** A value for `useSyncExternalStore`. */
+export function createObservableState<State>(initialState: State) {
   const listeners = new Set<() => void>();
-  let state: State | undefined;
+  let state = initialState;
 
   return {
     getState: () => state,
-    setState(nextState: State | undefined) {
+    setState(nextState: State) {
       state = nextState;
       listeners.forEach((listener) => listener());
     },
