@@ -52,20 +52,29 @@ function findPartitionIndex(
   return low;
 }
 
-// Each insertion shifts the array, so one sort is cheaper for a larger batch.
-const MAX_INSERTION_COUNT = 100;
+// Each splice shifts the array, so one sort is cheaper for a larger change.
+const MAX_SPLICE_COUNT = 100;
 
-export function applyChange(journal: Journal, change: JournalChange): Journal {
+/** `candidates` narrows the search: it must include each record that `change` replaces or deletes. */
+export function applyChange(
+  journal: Journal,
+  change: JournalChange,
+  candidates = journal.records,
+): Journal {
   const { putRecords = [], deleteRecordIds = [], cycles = journal.cycles } = change;
-  const replacedIds = new Set([...deleteRecordIds, ...putRecords.map((record) => record.id)]);
-  const records = journal.records.filter((record) => !replacedIds.has(record.id));
-  if (putRecords.length > MAX_INSERTION_COUNT) {
-    return createJournal(records.concat(putRecords), cycles);
+  const changedIds = new Set([...deleteRecordIds, ...putRecords.map((record) => record.id)]);
+  if (changedIds.size > MAX_SPLICE_COUNT) {
+    const keptRecords = journal.records.filter((record) => !changedIds.has(record.id));
+    return createJournal(keptRecords.concat(putRecords), cycles);
   }
-  for (const record of putRecords) {
-    const index = findPartitionIndex(records, (other) => compareNewestFirst(other, record) < 0);
-    records.splice(index, 0, record);
+
+  const records = journal.records.slice();
+  const findIndex = (record: JournalRecord) =>
+    findPartitionIndex(records, (other) => compareNewestFirst(other, record) < 0);
+  for (const record of candidates) {
+    if (changedIds.has(record.id)) records.splice(findIndex(record), 1);
   }
+  for (const record of putRecords) records.splice(findIndex(record), 0, record);
   return { records, cycles };
 }
 

@@ -1,6 +1,9 @@
+import { splitIntoBatches } from '../core/batches';
+import type { LessonCycle } from '../core/journal';
 import type { JournalRecord } from '../core/records';
 
-export const CYCLES_PAGE = 'cycles';
+const CYCLE_PAGE_PREFIX = 'cycles-';
+const CYCLES_PER_PAGE = 16;
 /** Lists the keys that were set aside when damage was resolved. */
 export const QUARANTINE_PAGE = 'quarantine';
 
@@ -11,8 +14,12 @@ export function getPageName(recordId: string): string {
   return recordId.slice(0, 2);
 }
 
-export function isRecordPage(name: string): boolean {
-  return name !== CYCLES_PAGE && name !== QUARANTINE_PAGE;
+function isCyclePage(name: string): boolean {
+  return name.startsWith(CYCLE_PAGE_PREFIX);
+}
+
+function isRecordPage(name: string): boolean {
+  return !isCyclePage(name) && name !== QUARANTINE_PAGE;
 }
 
 export function getPageRecords(pages: Pages, name: string): readonly JournalRecord[] {
@@ -34,12 +41,26 @@ export function groupByPage(records: readonly JournalRecord[]): Map<string, Jour
   return pages;
 }
 
+/** Zero-padded, so that the order of the page names is the order of the cycles. */
+export function splitCyclesIntoPages(cycles: readonly LessonCycle[]): Pages {
+  return new Map(
+    splitIntoBatches(cycles, CYCLES_PER_PAGE).map((page, index) => [
+      CYCLE_PAGE_PREFIX + String(index).padStart(4, '0'),
+      page,
+    ]),
+  );
+}
+
+export function listCyclePageNames(pages: Pages): string[] {
+  return [...pages.keys()].filter(isCyclePage).sort();
+}
+
 // A shape check rather than full validation, because it runs on every record at launch.
 function isPageItem(name: string, item: unknown): boolean {
   if (name === QUARANTINE_PAGE) return typeof item === 'string';
   const { id, date } = (item ?? {}) as Partial<JournalRecord>;
   if (typeof id !== 'string') return false;
-  return name === CYCLES_PAGE || (id.startsWith(name) && typeof date === 'string');
+  return (id.startsWith(name) && typeof date === 'string') || isCyclePage(name);
 }
 
 /** Returns undefined when `json` is damaged. */

@@ -1,10 +1,11 @@
-import { applyChange, type Journal, type JournalChange } from '../core/journal';
+import { applyChange, type Journal, type JournalChange, type LessonCycle } from '../core/journal';
 import {
-  CYCLES_PAGE,
   getPageName,
   getPageRecords,
   groupByPage,
+  listCyclePageNames,
   QUARANTINE_PAGE,
+  splitCyclesIntoPages,
   type Pages,
 } from './journal-pages';
 import type { JournalSnapshot } from './journal-snapshot';
@@ -15,23 +16,37 @@ export interface JournalUpdate {
   changedPages: Pages;
 }
 
+function findChangedCyclePages(pages: Pages, cycles: readonly LessonCycle[]) {
+  const nextPages = splitCyclesIntoPages(cycles);
+  const changedPages = new Map<string, readonly unknown[]>();
+  for (const name of new Set([...listCyclePageNames(pages), ...nextPages.keys()])) {
+    const previous = pages.get(name) ?? [];
+    const next = nextPages.get(name) ?? [];
+    const isUnchanged =
+      next.length === previous.length && next.every((cycle, index) => cycle === previous[index]);
+    if (!isUnchanged) changedPages.set(name, next);
+  }
+  return changedPages;
+}
+
 export function planPartialUpdate(
   { journal, pages }: JournalSnapshot,
   change: JournalChange,
 ): JournalUpdate {
-  const { putRecords = [], deleteRecordIds = [], cycles = journal.cycles } = change;
+  const { putRecords = [], deleteRecordIds = [], cycles } = change;
   const putsByPage = groupByPage(putRecords);
-  const changedPages = new Map<string, readonly unknown[]>();
-  for (const name of new Set([...putsByPage.keys(), ...deleteRecordIds.map(getPageName)])) {
+  const pageNames = [...new Set([...putsByPage.keys(), ...deleteRecordIds.map(getPageName)])];
+  const changedPages = new Map(cycles && findChangedCyclePages(pages, cycles));
+  for (const name of pageNames) {
     const previousRecords = getPageRecords(pages, name);
     const pageChange = { putRecords: putsByPage.get(name), deleteRecordIds };
-    const { records } = applyChange({ records: previousRecords, cycles }, pageChange);
+    const { records } = applyChange({ records: previousRecords, cycles: [] }, pageChange);
     if (putsByPage.has(name) || records.length < previousRecords.length) {
       changedPages.set(name, records);
     }
   }
-  if (cycles !== journal.cycles) changedPages.set(CYCLES_PAGE, cycles);
-  return { journal: applyChange(journal, change), changedPages };
+  const candidates = pageNames.flatMap((name) => getPageRecords(pages, name));
+  return { journal: applyChange(journal, change, candidates), changedPages };
 }
 
 export function planFullUpdate(
@@ -42,7 +57,7 @@ export function planFullUpdate(
   const changedPages = new Map<string, readonly unknown[]>();
   for (const name of Object.keys(head.pages)) changedPages.set(name, []);
   for (const [name, records] of groupByPage(journal.records)) changedPages.set(name, records);
-  changedPages.set(CYCLES_PAGE, journal.cycles);
+  for (const [name, cycles] of splitCyclesIntoPages(journal.cycles)) changedPages.set(name, cycles);
   changedPages.set(QUARANTINE_PAGE, quarantinedKeys);
   return { journal, changedPages };
 }

@@ -2,7 +2,7 @@ import { createJournal, type Journal, type LessonCycle } from '../core/journal';
 import type { JournalRecord } from '../core/records';
 import { parseHead } from './journal-head';
 import { listKeys, type JournalKeys } from './journal-keys';
-import { CYCLES_PAGE, getPageRecords, type Pages } from './journal-pages';
+import { getPageRecords, listCyclePageNames, type Pages } from './journal-pages';
 import { inferHead, repairJournal } from './journal-recovery';
 import { createEmptySnapshot, type JournalSnapshot } from './journal-snapshot';
 import type { KeyValueStorage } from './key-value-storage';
@@ -11,7 +11,8 @@ import { readPages } from './page-storage';
 function assembleJournal(pages: Pages): Journal {
   const recordPages = [...pages.keys()].map((name) => getPageRecords(pages, name));
   const records = ([] as JournalRecord[]).concat(...recordPages);
-  return createJournal(records, pages.get(CYCLES_PAGE) as LessonCycle[] | undefined);
+  const cycles = listCyclePageNames(pages).flatMap((name) => pages.get(name) as LessonCycle[]);
+  return createJournal(records, cycles);
 }
 
 /** Reads the head and the pages. Writes nothing and reads no drawing. */
