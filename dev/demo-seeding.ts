@@ -5,8 +5,8 @@ import { createJournalStore } from '../src/db/journal-store';
 import { generateId } from '../src/device/crypto';
 import { renderSketchPng } from '../src/drawing/render-png';
 import { consoleCrashReporter } from './console-crash-reporter';
-import { DEMO_LOGIN } from './demo-login';
 import { buildDemoJournal } from './demo/demo-journal';
+import { DEMO_LOGIN } from './demo-login';
 import { writeJournal } from './write-journal';
 
 type Stores = Pick<Services, 'storage' | 'drawingStore'>;

@@ -1,7 +1,6 @@
-import { AuthErrorCodes, type AuthError } from 'firebase/auth';
 import { once } from 'node:events';
 
-import { registerAccount } from '../test/emulator/client';
+import { ensureAccount } from '../test/emulator/client';
 import { startEmulators } from '../test/emulator/launcher';
 import { assertPortFree } from '../test/emulator/prerequisites';
 import { DEMO_LOGIN } from './demo-login';
@@ -9,14 +8,6 @@ import { emulatorSuite } from './emulator-suite';
 import { spawnExpo } from './expo-cli';
 
 const EXPO_PORT = 8081;
-
-async function ensureDemoAccount(): Promise<void> {
-  try {
-    await registerAccount(DEMO_LOGIN, emulatorSuite);
-  } catch (error) {
-    if ((error as AuthError).code !== AuthErrorCodes.EMAIL_EXISTS) throw error;
-  }
-}
 
 async function runExpo(shutdownSignal: AbortSignal): Promise<void> {
   console.log(`\nBrowser:    http://localhost:${EXPO_PORT}`);
@@ -36,7 +27,7 @@ async function runDevServer(): Promise<void> {
   console.log('Starting the Firebase emulators...');
   const stopEmulators = await startEmulators(emulatorSuite, { persistData: true });
   try {
-    await ensureDemoAccount();
+    await ensureAccount(DEMO_LOGIN, emulatorSuite);
     if (!shutdown.signal.aborted) await runExpo(shutdown.signal);
   } finally {
     console.log('Saving accounts and stopping the emulators...');

@@ -1,5 +1,10 @@
 import { deleteApp, initializeApp } from 'firebase/app';
-import { createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
+import {
+  AuthErrorCodes,
+  createUserWithEmailAndPassword,
+  getAuth,
+  type AuthError,
+} from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 
@@ -31,5 +36,13 @@ export async function registerAccount(
     return { uid: user.uid, email, password };
   } finally {
     await deleteApp(app);
+  }
+}
+
+export async function ensureAccount(credentials: Credentials, suite = ACTIVE_SUITE): Promise<void> {
+  try {
+    await registerAccount(credentials, suite);
+  } catch (error) {
+    if ((error as AuthError).code !== AuthErrorCodes.EMAIL_EXISTS) throw error;
   }
 }
