@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Base64Png, Sketch } from '../../../src/core/drawings';
 import type { Services } from '../../../src/bootstrap/services';
+import type { Base64Png, Sketch } from '../../../src/core/drawings';
 
 declare global {
   /** Set by the dev entry in a browser. */
