@@ -5,13 +5,12 @@ import { lazy } from 'react';
 import { Platform } from 'react-native';
 
 import { loadCanvasKit } from './browser/load-canvaskit';
-import { enableGrowingInputs, enableModalLabels, ignoreHiddenResizes } from './browser/page-setup';
+import { enableGrowingInputs, enableModalLabels } from './browser/page-setup';
 
 async function loadApp() {
   if (Platform.OS !== 'web') return (await import('./PhoneApp')).PhoneApp;
   enableGrowingInputs();
   enableModalLabels();
-  ignoreHiddenResizes();
   // Skia reads the CanvasKit global when it is first imported.
   await loadCanvasKit();
   return (await import('./BrowserApp')).BrowserApp;

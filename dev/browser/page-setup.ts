@@ -16,20 +16,3 @@ export function enableModalLabels(): void {
     }
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['role'] });
 }
-
-/**
- * A covered screen keeps its size on a phone, but collapses to zero in a browser. FlashList would
- * then measure every row as 0 points high and render them all.
- */
-export function ignoreHiddenResizes(): void {
-  window.ResizeObserver = class extends ResizeObserver {
-    constructor(handleResize: ResizeObserverCallback) {
-      super((entries, observer) => {
-        handleResize(
-          entries.filter(({ target }) => target.checkVisibility()),
-          observer,
-        );
-      });
-    }
-  };
-}
