@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 const forbidImports = (targets, sources) => ({
@@ -21,6 +21,17 @@ const IO_LAYER = ['db', 'api', 'device', 'observability'];
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'dev/public/', 'functions/lib/', 'test-results/'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['index.tsx', 'app/**', 'src/**'],
     ignores: ['**/__tests__/**'],

@@ -1,8 +1,7 @@
 // Renders every PNG in this directory from mark.svg. Run with `npx tsx assets/render-icons.ts`.
+import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { chromium } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from '../test/e2e/support/chromium';
 

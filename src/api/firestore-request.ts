@@ -1,8 +1,8 @@
 import { FirebaseError } from 'firebase/app';
 
+import { rejectOnAbort } from '../core/cancellation';
 import { UserFacingError } from '../core/errors';
 import { applyTimeout, TimeoutError } from '../core/timeout';
-import { rejectOnAbort } from '../core/cancellation';
 
 export interface RequestTimeouts {
   /** For a request that carries no chunk. */

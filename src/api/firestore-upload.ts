@@ -9,8 +9,8 @@ import {
   type Firestore,
 } from 'firebase/firestore/lite';
 
-import type { BackupMeta, UploadRequest } from './backup-service';
 import { throwIfAborted } from '../core/cancellation';
+import type { BackupMeta, UploadRequest } from './backup-service';
 import {
   getChunksRef,
   getMetaRef,

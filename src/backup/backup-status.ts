@@ -1,8 +1,8 @@
 import { addDays, toLocalDate, type LocalDate, type Timestamp } from '../core/dates';
+import { createObservableState } from '../core/observable-state';
 import type { PendingChanges } from '../db/journal-store-types';
 import { createStoredValue, getAccountKey } from '../db/stored-value';
 import type { BackupContext } from './backup-context';
-import { createObservableState } from '../core/observable-state';
 
 const REMINDER_CHANGE_COUNT = 10;
 const REMINDER_AGE_DAYS = 14;

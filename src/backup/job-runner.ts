@@ -1,7 +1,7 @@
 import { CancelledError } from '../core/cancellation';
+import { createObservableState } from '../core/observable-state';
 import type { JobControls, JobPhase } from './backup-context';
 import { isRetryable } from './backup-errors';
-import { createObservableState } from '../core/observable-state';
 
 export type JobKind = 'cloudBackup' | 'cloudRestore' | 'fileBackup' | 'fileRestore';
 

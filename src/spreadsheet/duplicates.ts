@@ -1,6 +1,6 @@
+import type { TaskOptions } from '../core/cancellation';
 import type { Journal } from '../core/journal';
 import type { JournalRecord } from '../core/records';
-import type { TaskOptions } from '../core/cancellation';
 import { scaleProgress, visitInBatches } from './batches';
 import { MATCH_KEYS } from './fields';
 import { flattenRecord, TEXT_FIELDS } from './flat-record';

@@ -1,8 +1,8 @@
+import { yieldToEventLoop } from '../core/cancellation';
 import { getToday } from '../core/dates';
 import { UserFacingError } from '../core/errors';
 import type { JournalState } from '../db/journal-store-types';
 import type { CacheFiles } from '../device/device-types';
-import { yieldToEventLoop } from '../core/cancellation';
 import { generateCsvChunks } from './export-csv';
 
 interface ExportInput {

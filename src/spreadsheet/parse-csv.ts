@@ -1,8 +1,8 @@
 import { parse } from 'papaparse';
 
+import type { TaskOptions } from '../core/cancellation';
 import { UserFacingError } from '../core/errors';
 import { isBlank } from '../core/text';
-import type { TaskOptions } from '../core/cancellation';
 import { yieldProgress } from './batches';
 import { formatRowPosition, type SheetRow } from './sheet';
 

@@ -1,9 +1,9 @@
+import type { TaskOptions } from '../core/cancellation';
 import { UserFacingError } from '../core/errors';
 import type { Journal, JournalChange } from '../core/journal';
 import { MAX_PINNED_COUNT } from '../core/limits';
 import type { JournalRecord } from '../core/records';
 import { isBlank } from '../core/text';
-import type { TaskOptions } from '../core/cancellation';
 import { scaleProgress, visitInBatches } from './batches';
 import { getContentKey, selectNewRecords } from './duplicates';
 import type { ImportSettings } from './import-settings';

@@ -1,8 +1,8 @@
+import type { TaskOptions } from '../core/cancellation';
 import { UserFacingError } from '../core/errors';
 import { formatNumber } from '../core/format';
 import { isBlank } from '../core/text';
 import type { PickedFile } from '../device/device-types';
-import type { TaskOptions } from '../core/cancellation';
 import { detectLayout, isKnownHeader, type SheetLayout } from './detect-layout';
 import { normalizeKeyword } from './keywords';
 import { visitRows } from './parse-csv';

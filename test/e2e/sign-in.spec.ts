@@ -1,3 +1,5 @@
+import { getAuthUrl } from '../emulator/suites';
+import { ACTIVE_SUITE } from '../emulator/test-run';
 import { buildGame } from '../support/builders';
 import {
   enableAirplaneMode,
@@ -23,8 +25,6 @@ import {
   openForm,
   readDraftText,
 } from './support/journal';
-import { getAuthUrl } from '../emulator/suites';
-import { ACTIVE_SUITE } from '../emulator/test-run';
 
 async function submitCredentials(page, { email, password }, buttonName = 'Sign in') {
   await fillFields(page, { Email: email, Password: password });

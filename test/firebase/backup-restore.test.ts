@@ -1,5 +1,5 @@
-import { CancelledError } from '../../src/core/cancellation';
 import { backUpToCloud, restoreFromCloud } from '../../src/backup/cloud-backup';
+import { CancelledError } from '../../src/core/cancellation';
 import { registerAccount } from '../emulator/client';
 import { getAdminBackups, launchCloudDevice } from '../support/backup/cloud-device';
 import { createControls, launchDevice } from '../support/backup/device';

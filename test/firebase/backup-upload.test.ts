@@ -1,6 +1,6 @@
-import { CancelledError } from '../../src/core/cancellation';
 import { DEFAULT_TIMEOUTS } from '../../src/api/firestore-request';
 import { backUpToCloud } from '../../src/backup/cloud-backup';
+import { CancelledError } from '../../src/core/cancellation';
 import { registerAccount } from '../emulator/client';
 import { launchCloudDevice, listStoredBackupIds } from '../support/backup/cloud-device';
 import { createControls, launchDevice } from '../support/backup/device';

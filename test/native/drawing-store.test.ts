@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { Directory, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
 
 import { fileDrawingStore } from '../../src/db/file-drawing-store';
 import { renderSketchPng } from '../../src/drawing/render-png';

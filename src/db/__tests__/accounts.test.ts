@@ -1,4 +1,5 @@
 import { buildGame, TIMESTAMP } from '../../../test/support/builders';
+import { interruptEachWrite } from '../../../test/support/interrupt-writes';
 import {
   buildSketch,
   createMemoryDevice,
@@ -7,7 +8,6 @@ import {
   saveRecord,
   UID,
 } from '../../../test/support/memory-device';
-import { interruptEachWrite } from '../../../test/support/interrupt-writes';
 import { createDraftStore } from '../draft-store';
 import { eraseAccountData } from '../erase-account-data';
 

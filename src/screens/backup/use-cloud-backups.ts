@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import type { BackupMeta } from '../../api/backup-service';
-import { CancelledError } from '../../core/cancellation';
 import { listCloudBackups } from '../../backup/cloud-backup';
 import { useErrorDescriber } from '../../bootstrap/use-error-handler';
+import { CancelledError } from '../../core/cancellation';
 import { requireAccountBackup, useAccountBackup } from './use-account-backup';
 import { usePasswordPrompt } from './use-password-prompt';
 

@@ -2,8 +2,8 @@ import { toLocalDate } from '../../core/dates';
 import { formatCount, formatDate, joinMetadata } from '../../core/format';
 import type { Tournament } from '../../core/records';
 import type { CompletedCycle, Season } from '../../core/season';
-import { Section } from '../../ui/Section';
 import { ExpandableList } from '../../ui/ExpandableList';
+import { Section } from '../../ui/Section';
 import { SeasonRow } from './SeasonRow';
 
 function renderTournament({ id, name, finalResult, date, teamCount }: Tournament) {

@@ -5,10 +5,10 @@ import { formatCount } from '../../core/format';
 import type { Season } from '../../core/season';
 import { NAME_ROLES, type NameRole, type NameSummary } from '../../core/season-names';
 import { countOutcomes, formatOutcomes } from '../../core/season-outcomes';
+import { ExpandableList } from '../../ui/ExpandableList';
 import type { IconName } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { ExpandableList } from '../../ui/ExpandableList';
 import { OutcomeBar } from './OutcomeBar';
 import { SeasonRow } from './SeasonRow';
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
-import type { PickedFile } from '../../device/device-types';
 import type { TaskOptions } from '../../core/cancellation';
+import type { PickedFile } from '../../device/device-types';
 import { readSheet } from '../../spreadsheet/read-sheet';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

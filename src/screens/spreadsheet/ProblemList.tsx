@@ -1,10 +1,10 @@
 import type { RowProblem } from '../../spreadsheet/plan-import';
 import { formatRowPosition } from '../../spreadsheet/sheet';
 import { Card } from '../../ui/Card';
+import { ExpandableList } from '../../ui/ExpandableList';
 import { Column } from '../../ui/Layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { ExpandableList } from '../../ui/ExpandableList';
 
 function renderProblem(problem: RowProblem) {
   return (

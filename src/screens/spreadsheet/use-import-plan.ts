@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import type { TaskOptions } from '../../core/cancellation';
 import { generateId } from '../../device/crypto';
 import { useJournalStore } from '../../journal/use-journal';
-import type { TaskOptions } from '../../core/cancellation';
 import { createDefaultChoices, resolveSettings } from '../../spreadsheet/import-settings';
 import { planImport, type ImportPlan } from '../../spreadsheet/plan-import';
 import type { Sheet } from '../../spreadsheet/sheet';

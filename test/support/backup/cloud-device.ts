@@ -1,6 +1,6 @@
+import { setLogLevel } from 'firebase/firestore/lite';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createFirebaseAccounts } from '../../../src/api/firebase-accounts';
 import { createFirestoreBackups } from '../../../src/api/firestore-backups';
