@@ -65,8 +65,9 @@ export function formatDuration(durationMin: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Inserts thousands separators. `toLocaleString` would spend a frame loading locale data. */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return String(value).replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** "1 record" or "3,000 records" */

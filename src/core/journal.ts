@@ -1,4 +1,5 @@
 import type { LocalDate, Timestamp } from './dates';
+import { groupByKey } from './collections';
 import { compareNewestFirst, type JournalRecord } from './records';
 
 export interface LessonCycle {
@@ -34,7 +35,13 @@ export function createJournal(
   records: readonly JournalRecord[],
   cycles: readonly LessonCycle[] = [],
 ): Journal {
-  return { records: [...records].sort(compareNewestFirst), cycles };
+  // Sorting the dates, then each day's records, calls the comparator far less than one full sort.
+  const recordsByDate = groupByKey(records, (record) => record.date);
+  const dates = [...recordsByDate.keys()].sort().reverse();
+  return {
+    records: dates.flatMap((date) => recordsByDate.get(date)!.sort(compareNewestFirst)),
+    cycles,
+  };
 }
 
 /** Binary search for the first index at which `isBefore` is false. */

@@ -1,10 +1,11 @@
 import type { PendingChanges } from './journal-store-types';
 import { NO_PENDING_CHANGES } from './pending-changes';
+import { serializePadded } from './stored-value';
 
 export const JOURNAL_FORMAT = 1;
 
 export type PageLocation = readonly [revision: number, partCount: number];
-export type PageLocations = Readonly<Record<string, PageLocation>>;
+export type PageLocations = ReadonlyMap<string, PageLocation>;
 
 /** The only journal value that is ever overwritten. Writing it commits a change. */
 export interface JournalHead {
@@ -15,27 +16,33 @@ export interface JournalHead {
   pages: PageLocations;
 }
 
+type StoredHead = Omit<JournalHead, 'pages'> & { pages: [name: string, PageLocation][] };
+
 export const EMPTY_HEAD: JournalHead = {
   format: JOURNAL_FORMAT,
   revision: 0,
   pendingChanges: NO_PENDING_CHANGES,
-  pages: {},
+  pages: new Map(),
 };
 
 function isPageLocation(value: unknown): boolean {
   return Array.isArray(value) && value.length === 2 && value.every(Number.isInteger);
 }
 
+export function serializeHead(head: JournalHead): string {
+  return serializePadded({ ...head, pages: [...head.pages] } satisfies StoredHead);
+}
+
 export function parseHead(json: string): JournalHead | 'damaged' | 'newerFormat' {
   try {
-    const head = JSON.parse(json) as JournalHead;
+    const head = JSON.parse(json) as StoredHead;
     if (head.format > JOURNAL_FORMAT) return 'newerFormat';
     const isValid =
       head.format === JOURNAL_FORMAT &&
       Number.isInteger(head.revision) &&
       Number.isInteger(head.pendingChanges.count) &&
-      Object.values(head.pages).every(isPageLocation);
-    return isValid ? head : 'damaged';
+      head.pages.every(([name, location]) => typeof name === 'string' && isPageLocation(location));
+    return isValid ? { ...head, pages: new Map(head.pages) } : 'damaged';
   } catch {
     return 'damaged';
   }

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../core/batches';
+import { groupByKey, splitIntoBatches } from '../core/collections';
 import type { LessonCycle } from '../core/journal';
 import type { JournalRecord } from '../core/records';
 
@@ -31,14 +31,7 @@ export function getQuarantinedKeys(pages: Pages): readonly string[] {
 }
 
 export function groupByPage(records: readonly JournalRecord[]): Map<string, JournalRecord[]> {
-  const pages = new Map<string, JournalRecord[]>();
-  for (const record of records) {
-    const name = getPageName(record.id);
-    const page = pages.get(name);
-    if (page) page.push(record);
-    else pages.set(name, [record]);
-  }
-  return pages;
+  return groupByKey(records, (record) => getPageName(record.id));
 }
 
 /** Zero-padded, so that the order of the page names is the order of the cycles. */

@@ -8,8 +8,8 @@ export function inferHead(keys: JournalKeys, storedKeys: readonly string[]): Jou
   const parts = storedKeys
     .flatMap((key) => keys.parsePageKey(key) ?? [])
     .sort((left, right) => left.revision - right.revision || left.partIndex - right.partIndex);
-  const pages: Record<string, PageLocation> = {};
-  for (const { name, revision, partIndex } of parts) pages[name] = [revision, partIndex + 1];
+  const pages = new Map<string, PageLocation>();
+  for (const { name, revision, partIndex } of parts) pages.set(name, [revision, partIndex + 1]);
   return { ...EMPTY_HEAD, revision: parts.at(-1)?.revision ?? 0, pages };
 }
 

@@ -36,7 +36,7 @@ export function findUnreachableKeys(
 ): string[] {
   const reachableKeys = new Set([
     keys.head,
-    ...[...pages.keys()].flatMap((name) => keys.getPageKeys(name, head.pages[name]!)),
+    ...[...pages.keys()].flatMap((name) => keys.getPageKeys(name, head.pages.get(name)!)),
     ...[...collectDrawingIds(journal.records)].map(keys.getDrawingKey),
   ]);
   return storedKeys.filter((key) => !reachableKeys.has(key));
@@ -50,7 +50,7 @@ export function findReplacedKeys(
   pageNames: readonly string[],
 ): string[] {
   const pageKeys = pageNames.flatMap((name) => {
-    const location = previous.head.pages[name];
+    const location = previous.head.pages.get(name);
     return location ? keys.getPageKeys(name, location) : [];
   });
   const listRecords = ({ pages }: JournalSnapshot) =>

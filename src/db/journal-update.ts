@@ -55,7 +55,7 @@ export function planFullUpdate(
   quarantinedKeys: readonly string[],
 ): JournalUpdate {
   const changedPages = new Map<string, readonly unknown[]>();
-  for (const name of Object.keys(head.pages)) changedPages.set(name, []);
+  for (const name of head.pages.keys()) changedPages.set(name, []);
   for (const [name, records] of groupByPage(journal.records)) changedPages.set(name, records);
   for (const [name, cycles] of splitCyclesIntoPages(journal.cycles)) changedPages.set(name, cycles);
   changedPages.set(QUARANTINE_PAGE, quarantinedKeys);

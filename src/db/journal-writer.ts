@@ -1,4 +1,4 @@
-import { EMPTY_HEAD, parseHead, type JournalHead } from './journal-head';
+import { EMPTY_HEAD, parseHead, serializeHead, type JournalHead } from './journal-head';
 import { createJournalKeys, listKeys } from './journal-keys';
 import { getQuarantinedKeys } from './journal-pages';
 import { findUnreachableKeys, type JournalSnapshot } from './journal-snapshot';
@@ -6,7 +6,6 @@ import type { PendingChanges } from './journal-store-types';
 import { mergePages, type JournalUpdate } from './journal-update';
 import { writePages } from './page-storage';
 import { removeKeys, type AccountStorage } from './remove-keys';
-import { serializePadded } from './stored-value';
 import { getWriteCoordinator } from './write-coordinator';
 
 /** The storage steps of a commit. Every function must be called inside the account's queue. */
@@ -17,7 +16,7 @@ export function createJournalWriter(account: AccountStorage) {
 
   async function writeHead(head: JournalHead): Promise<void> {
     coordinator.isHeadUncertain = true;
-    await storage.setItem(keys.head, serializePadded(head));
+    await storage.setItem(keys.head, serializeHead(head));
     coordinator.isHeadUncertain = false;
     coordinator.headChangeCount += 1;
   }

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../core/batches';
+import { splitIntoBatches } from '../core/collections';
 import type { PageLocations } from './journal-head';
 import type { JournalKeys } from './journal-keys';
 import { parsePage, type Pages } from './journal-pages';
@@ -27,7 +27,7 @@ export async function readPages(
   locations: PageLocations,
 ): Promise<Pages> {
   const pages = new Map<string, unknown[]>();
-  const requests = Object.entries(locations).map(([name, location]) => ({
+  const requests = [...locations].map(([name, location]) => ({
     name,
     partKeys: keys.getPageKeys(name, location),
   }));
@@ -57,18 +57,18 @@ export async function writePages(
   keys: JournalKeys,
   { changedPages, revision, previousLocations, onProgress }: PageWrite,
 ): Promise<PageLocations> {
-  const locations = { ...previousLocations };
+  const locations = new Map(previousLocations);
   const batches = splitIntoBatches([...changedPages], PAGE_BATCH_SIZE);
   for (const [batchIndex, batch] of batches.entries()) {
     const entries: [string, string][] = [];
     for (const [name, items] of batch) {
       if (items.length === 0) {
-        delete locations[name];
+        locations.delete(name);
         continue;
       }
       const parts = splitValue(JSON.stringify(items));
       const location = [revision, parts.length] as const;
-      locations[name] = location;
+      locations.set(name, location);
       keys.getPageKeys(name, location).forEach((key, index) => entries.push([key, parts[index]!]));
     }
     // AsyncStorage throws on an empty array.

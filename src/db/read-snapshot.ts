@@ -31,7 +31,7 @@ export async function readSnapshot(
   const head = storedHead === 'damaged' ? inferHead(keys, storedKeys) : storedHead;
   const pages = await readPages(storage, keys, head.pages);
   const journal = assembleJournal(pages);
-  const isIntact = head === storedHead && pages.size === Object.keys(head.pages).length;
+  const isIntact = head === storedHead && pages.size === head.pages.size;
   return isIntact
     ? { status: 'ready', head, pages, journal }
     : { status: 'damaged', head, pages, journal: repairJournal(journal) };
