@@ -6,9 +6,15 @@ import { compareStrings, getRecordType, type JournalRecord, type RecordType } fr
 import { isBlank } from './text';
 
 const MAX_CARD_COUNT = 30;
+const MAX_SHORT_CUE_LENGTH = 80;
 
 export function hasCue(record: JournalRecord): boolean {
   return !isBlank(record.rememberNext);
+}
+
+/** Whether `rememberNext` is short enough to be displayed in large type. */
+export function hasShortCue(record: JournalRecord): boolean {
+  return record.rememberNext.trim().length <= MAX_SHORT_CUE_LENGTH;
 }
 
 /** The records of the Home deck, newest first by `date`, then `createdAt`. */

@@ -90,6 +90,7 @@ export const TYPOGRAPHY = {
   note: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 24 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 14, lineHeight: 20 },
+  chip: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   metadata: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
 };

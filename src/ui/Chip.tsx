@@ -14,7 +14,7 @@ interface ChipProps {
   icon?: IconName;
 }
 
-const MAX_CHIP_WIDTH = 280;
+const MAX_CHIP_WIDTH = 240;
 
 export function Chip({ label, onPress, role = 'button', isSelected = false, icon }: ChipProps) {
   const styles = useStyles();
@@ -28,7 +28,7 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, icon
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1}>
+        <Text variant="chip" color={color} numberOfLines={1}>
           {label}
         </Text>
       </View>

@@ -50,7 +50,7 @@ export function ChipScroller({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
-  scrollerContent: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  scrollerContent: { gap: SPACING.xxs, paddingHorizontal: SPACING.md },
 });

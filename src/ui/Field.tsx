@@ -99,7 +99,7 @@ export const useInputStyles = createStylesHook((colors) => ({
     borderWidth: SIZE.border,
     borderColor: colors.borderStrong,
   },
-  focused: { borderColor: colors.action },
+  focused: { borderColor: colors.action, outlineStyle: 'solid', outlineWidth: 0 },
   invalid: {
     padding: SPACING.sm - SIZE.border,
     borderWidth: SIZE.borderThick,

@@ -20,11 +20,7 @@ export function AddRecordButton({ chooser }: { chooser: TypeChooserState }) {
         <Icon name="add" size="xl" color="onAction" />
       </Touchable>
       {chooser.isOpen && (
-        <Sheet
-          title="What did you play?"
-          subtitle={formatLongDate(chooser.date)}
-          onClose={chooser.close}
-        >
+        <Sheet title="New record" subtitle={formatLongDate(chooser.date)} onClose={chooser.close}>
           <TypeChooser onChoose={chooser.openForm} />
         </Sheet>
       )}

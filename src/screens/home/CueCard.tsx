@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { hasShortCue } from '../../core/cues';
 import { formatDate } from '../../core/format';
 import { getRecordTitle } from '../../core/record-labels';
 import { getRecordType, type JournalRecord } from '../../core/records';
@@ -15,7 +16,6 @@ import { CourtMotif } from './CourtMotif';
 const SHORT_CUE = { variant: 'cue', numberOfLines: 4 } as const;
 const LONG_CUE = { variant: 'note', numberOfLines: 5 } as const;
 const CUE_AREA_HEIGHT = TYPOGRAPHY.note.lineHeight * LONG_CUE.numberOfLines;
-const MAX_SHORT_CUE_LENGTH = 80;
 
 interface DeckCardProps {
   color: ColorName;
@@ -63,7 +63,7 @@ export function CueCard({ record, ...cardProps }: CueCardProps) {
         justify="center"
         style={{ height: Math.ceil(CUE_AREA_HEIGHT * fontScale) + SPACING.xxs }}
       >
-        <Text {...(cue.length > MAX_SHORT_CUE_LENGTH ? LONG_CUE : SHORT_CUE)}>{cue}</Text>
+        <Text {...(hasShortCue(record) ? SHORT_CUE : LONG_CUE)}>{cue}</Text>
       </Column>
       <Text variant="caption" color="muted" numberOfLines={1}>
         {getRecordTitle(record)}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { hasCue } from '../../core/cues';
+import { hasCue, hasShortCue } from '../../core/cues';
 import { findCycle } from '../../core/cycles';
 import { listMatches, listRecordFacts, listRecordNotes } from '../../core/record-details';
 import { getRecordType, isLesson, type JournalRecord, type Lesson } from '../../core/records';
@@ -13,6 +13,9 @@ import { Text } from '../../ui/Text';
 import { StoredDrawing } from '../drawing/StoredDrawing';
 import { PinChip } from '../home/PinChip';
 import { MatchList } from './MatchList';
+
+// The header can truncate a longer name on a small phone.
+const MAX_HEADER_NAME_LENGTH = 24;
 
 interface LabelledTextProps {
   label: string;
@@ -61,7 +64,7 @@ export function RecordContent({ record }: { record: JournalRecord }) {
           <Text variant="caption" color={getRecordType(record)}>
             Remember next time
           </Text>
-          <Text selectable variant="cue">
+          <Text selectable variant={hasShortCue(record) ? 'cue' : 'note'}>
             {record.rememberNext}
           </Text>
           <Row>
@@ -70,6 +73,9 @@ export function RecordContent({ record }: { record: JournalRecord }) {
         </Card>
       )}
       <Card>
+        {record.kind === 'tournament' && record.name.length > MAX_HEADER_NAME_LENGTH && (
+          <LabelledText variant="label" label="Tournament name" value={record.name} />
+        )}
         <Grid>
           {listRecordFacts(record).map((fact) => (
             <LabelledText key={fact.label} variant="label" {...fact} />

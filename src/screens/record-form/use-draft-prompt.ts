@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useErrorHandler } from '../../bootstrap/use-error-handler';
 import type { Draft } from '../../core/draft';
-import { formatTimestamp } from '../../core/format';
+import { formatTimestamp, joinMetadata } from '../../core/format';
 import { LONG_TYPE_LABELS } from '../../core/record-labels';
 import type { DraftStore } from '../../db/draft-store';
 import { useAccountStores, useJournalState } from '../../journal/use-journal';
@@ -15,7 +15,7 @@ export function useDraftPrompt() {
   return async (draftStore: DraftStore, draft: Draft) => {
     const answer = await choose<'resume' | 'discard' | undefined>({
       title: 'Resume unsaved record?',
-      message: `You were writing up a ${LONG_TYPE_LABELS[draft.recordType].toLowerCase()} on ${formatTimestamp(draft.updatedAt)}.`,
+      message: joinMetadata([LONG_TYPE_LABELS[draft.recordType], formatTimestamp(draft.updatedAt)]),
       choices: [
         { label: 'Resume', value: 'resume' },
         { label: 'Discard', value: 'discard', variant: 'dangerOutline' },
