@@ -18,7 +18,7 @@ export interface Season {
 
 export type CompletedCycle = Required<LessonCycle>;
 
-export function getYear(date: LocalDate): number {
+function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 

@@ -2,7 +2,7 @@ import type { PendingChanges } from './journal-store-types';
 import { NO_PENDING_CHANGES } from './pending-changes';
 import { serializePadded } from './stored-value';
 
-export const JOURNAL_FORMAT = 1;
+const JOURNAL_FORMAT = 1;
 
 export type PageLocation = readonly [revision: number, partCount: number];
 export type PageLocations = ReadonlyMap<string, PageLocation>;

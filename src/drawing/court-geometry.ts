@@ -9,7 +9,7 @@ export const GROUND_WIDTH = 19.2;
 export const BASELINE_Y = 23.77 / 2;
 export const SERVICE_LINE_Y = 6.4;
 export const DOUBLES_SIDELINE_X = 10.97 / 2;
-export const SINGLES_SIDELINE_X = 8.23 / 2;
+const SINGLES_SIDELINE_X = 8.23 / 2;
 export const NET_POST_X = DOUBLES_SIDELINE_X + 0.914;
 
 // A regulation centre mark, 0.1 m, would be hidden by the baseline on a phone.

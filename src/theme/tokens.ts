@@ -80,7 +80,7 @@ export const ICON_SIZE = { sm: 14, md: 18, lg: 22, xl: 30 };
 
 export const OPACITY = { pressed: 0.75, disabled: 0.4, scrim: 0.55 };
 
-export const DURATION_MS = { fast: 160, normal: 240, slow: 360 };
+export const DURATION_MS = { normal: 240, slow: 360 };
 
 export const TYPOGRAPHY = {
   display: { fontFamily: 'Inter_800ExtraBold', fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

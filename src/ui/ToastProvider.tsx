@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from '../bootstrap/required-context';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { STATUS_ICONS, type Status } from './Notice';
@@ -15,7 +14,6 @@ import { useAnnouncement } from './use-announcement';
 interface ToastOptions {
   status: Status;
   message: string;
-  action?: { label: string; onPress(): void };
 }
 
 const VISIBLE_DURATION_MS: Record<Status, number> = { success: 3000, warning: 6000, danger: 6000 };
@@ -37,28 +35,21 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onClose={() => setToast(undefined)} />}
+      {toast && <Toast {...toast} />}
     </ToastContext>
   );
 }
 
-function Toast({ status, message, action, onClose }: ToastOptions & { onClose(): void }) {
+function Toast({ status, message }: ToastOptions) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   useAnnouncement(message);
 
-  function runAction() {
-    onClose();
-    action?.onPress();
-  }
-
-  // Without an action, touches pass through to the header underneath.
   return (
-    <View style={[styles.container, { top: top + SPACING.xs }, !action && styles.passThrough]}>
+    <View style={[styles.container, { top: top + SPACING.xs }]}>
       <Row role={status === 'danger' ? 'alert' : 'status'} gap="xs" style={styles.toast}>
         <Icon name={STATUS_ICONS[status]} color={status} size="lg" />
         <Text variant="label">{message}</Text>
-        {action && <Button variant="plain" label={action.label} onPress={runAction} />}
       </Row>
     </View>
   );
@@ -70,9 +61,8 @@ const useStyles = createStylesHook((colors) => ({
     left: SPACING.sm,
     right: SPACING.sm,
     alignItems: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
-  passThrough: { pointerEvents: 'none' },
   toast: {
     width: '100%',
     maxWidth: SIZE.dialogWidth,

@@ -10,6 +10,8 @@ import { Column, Row } from '../../ui/Layout';
 
 /** Height over width. A shorter window has spare room beside the canvas and none below it. */
 const MIN_TALL_WINDOW_RATIO = 1.9;
+/** A tablet has room below the canvas at any ratio. */
+const MIN_TABLET_HEIGHT = 1000;
 
 interface DrawingLayoutProps {
   renderCanvas(width: number): ReactNode;
@@ -27,7 +29,7 @@ export function DrawingLayout({
 }: DrawingLayoutProps) {
   const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isTall = height / width >= MIN_TALL_WINDOW_RATIO;
+  const isTall = height / width >= MIN_TALL_WINDOW_RATIO || height >= MIN_TABLET_HEIGHT;
   const [canvasWidth, setCanvasWidth] = useState(0);
 
   return (
