@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZE, SPACING } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, SIZE, SPACING } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -20,11 +20,16 @@ export function Header({ title, subtitle, onBack, action }: HeaderProps) {
     <Row style={styles.header}>
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       <Column fill gap="none">
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text color="muted" numberOfLines={1}>
+          <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {subtitle}
           </Text>
         )}
