@@ -15,6 +15,8 @@ interface ChipProps {
 }
 
 const MAX_CHIP_WIDTH = 240;
+// Lets the five type filters fit between the gutters at 390 points.
+const CHIP_PADDING = 10;
 
 export function Chip({ label, onPress, role = 'button', isSelected = false, icon }: ChipProps) {
   const styles = useStyles();
@@ -49,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: CHIP_PADDING,
     backgroundColor: colors.card,
     borderRadius: RADIUS.pill,
     borderWidth: SIZE.border,
