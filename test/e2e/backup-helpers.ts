@@ -15,12 +15,10 @@ import {
   readStoredPngs,
   startSignedIn,
 } from './support';
+import { answerDialog } from './support/journal';
 
 export const getVisibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
-
-export const answerDialog = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
 /** A backup's row is named by its date and time. */
 export const getBackupRows = (page: Page) =>

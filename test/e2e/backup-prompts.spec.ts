@@ -1,6 +1,5 @@
 import { buildGame } from '../support/builders';
 import {
-  answerDialog,
   completeBackup,
   getVisibleText,
   saveGame,
@@ -19,6 +18,7 @@ import {
   submitSignIn,
   test,
 } from './support';
+import { answerDialog } from './support/journal';
 
 const FIFTEEN_DAYS_MS = 15 * 24 * 60 * 60 * 1000;
 

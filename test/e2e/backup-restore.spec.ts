@@ -2,7 +2,6 @@ import { createJournalKeys } from '../../src/db/journal-keys';
 import { getAccountKey } from '../../src/db/stored-value';
 import { getAdminBackups, listStoredBackupIds } from '../support/backup/cloud-device';
 import {
-  answerDialog,
   completeBackup,
   confirmRestore,
   getBackupRows,
@@ -27,6 +26,7 @@ import {
   startSignedIn,
   test,
 } from './support';
+import { answerDialog } from './support/journal';
 
 test('acceptance 11: three records and their drawings return after a restore', async ({ page }) => {
   const { uid } = await startWithJournal(page, 3, 3);

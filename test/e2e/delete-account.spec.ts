@@ -1,5 +1,5 @@
 import { launchCloudDevice, listStoredBackupIds } from '../support/backup/cloud-device';
-import { answerDialog, completeBackup, readPageContent, startWithJournal } from './backup-helpers';
+import { completeBackup, readPageContent, startWithJournal } from './backup-helpers';
 import {
   expect,
   expectAccessible,
@@ -11,6 +11,7 @@ import {
   readStoredPngs,
   test,
 } from './support';
+import { answerDialog } from './support/journal';
 
 async function submitPassword(page, password) {
   await openTab(page, 'Settings');
