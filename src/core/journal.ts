@@ -1,5 +1,5 @@
-import type { LocalDate, Timestamp } from './dates';
 import { groupByKey } from './collections';
+import type { LocalDate, Timestamp } from './dates';
 import { compareNewestFirst, type JournalRecord } from './records';
 
 export interface LessonCycle {

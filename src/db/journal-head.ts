@@ -14,6 +14,8 @@ export interface JournalHead {
   pendingChanges: PendingChanges;
   /** By page name. An empty page is omitted. */
   pages: PageLocations;
+  /** The names of the pages that hold the Home deck's records, which launch reads first. */
+  deckPages: readonly string[];
 }
 
 type StoredHead = Omit<JournalHead, 'pages'> & { pages: [name: string, PageLocation][] };
@@ -23,6 +25,7 @@ export const EMPTY_HEAD: JournalHead = {
   revision: 0,
   pendingChanges: NO_PENDING_CHANGES,
   pages: new Map(),
+  deckPages: [],
 };
 
 function isPageLocation(value: unknown): boolean {
@@ -41,6 +44,7 @@ export function parseHead(json: string): JournalHead | 'damaged' | 'newerFormat'
       head.format === JOURNAL_FORMAT &&
       Number.isInteger(head.revision) &&
       Number.isInteger(head.pendingChanges.count) &&
+      Array.isArray(head.deckPages) &&
       head.pages.every(([name, location]) => typeof name === 'string' && isPageLocation(location));
     return isValid ? { ...head, pages: new Map(head.pages) } : 'damaged';
   } catch {

@@ -23,7 +23,7 @@ export interface PendingChanges {
 export interface JournalState {
   /** `damaged` is distinct from an empty `ready` journal: writing over it would destroy records. */
   status: 'loading' | 'ready' | 'damaged' | 'newerFormat';
-  /** While `damaged`, the readable part. */
+  /** While `loading`, empty or a part that holds the whole deck. While `damaged`, the readable part. */
   journal: Journal;
   /** Persisted; increases exactly when the journal's content changes. */
   revision: number;

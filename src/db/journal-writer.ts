@@ -1,6 +1,7 @@
+import { selectCards } from '../core/cues';
 import { EMPTY_HEAD, parseHead, serializeHead, type JournalHead } from './journal-head';
 import { createJournalKeys, listKeys } from './journal-keys';
-import { getQuarantinedKeys } from './journal-pages';
+import { getPageName, getQuarantinedKeys } from './journal-pages';
 import { findUnreachableKeys, type JournalSnapshot } from './journal-snapshot';
 import type { PendingChanges } from './journal-store-types';
 import { mergePages, type JournalUpdate } from './journal-update';
@@ -40,7 +41,8 @@ export function createJournalWriter(account: AccountStorage) {
       previousLocations: previous.head.pages,
       onProgress,
     });
-    const head = { ...previous.head, revision, pendingChanges, pages: locations };
+    const deckPages = [...new Set(selectCards(journal).map((card) => getPageName(card.id)))];
+    const head = { ...previous.head, revision, pendingChanges, pages: locations, deckPages };
     await writeHead(head);
     return { status: 'ready', head, pages: mergePages(previous.pages, changedPages), journal };
   }

@@ -1,5 +1,5 @@
 import { splitIntoBatches } from '../core/collections';
-import type { PageLocations } from './journal-head';
+import type { PageLocation, PageLocations } from './journal-head';
 import type { JournalKeys } from './journal-keys';
 import { parsePage, type Pages } from './journal-pages';
 import type { KeyValueStorage } from './key-value-storage';
@@ -24,10 +24,10 @@ async function readValues(storage: KeyValueStorage, keys: readonly string[]) {
 export async function readPages(
   storage: KeyValueStorage,
   keys: JournalKeys,
-  locations: PageLocations,
+  locations: readonly (readonly [name: string, PageLocation])[],
 ): Promise<Pages> {
   const pages = new Map<string, unknown[]>();
-  const requests = [...locations].map(([name, location]) => ({
+  const requests = locations.map(([name, location]) => ({
     name,
     partKeys: keys.getPageKeys(name, location),
   }));

@@ -1,6 +1,6 @@
 import { createJournal, type Journal, type LessonCycle } from '../core/journal';
 import type { JournalRecord } from '../core/records';
-import { parseHead } from './journal-head';
+import { parseHead, type JournalHead } from './journal-head';
 import { listKeys, type JournalKeys } from './journal-keys';
 import { getPageRecords, listCyclePageNames, type Pages } from './journal-pages';
 import { inferHead, repairJournal } from './journal-recovery';
@@ -15,10 +15,27 @@ function assembleJournal(pages: Pages): Journal {
   return createJournal(records, cycles);
 }
 
+/** Receives the part of the journal that contains every card of the Home deck. */
+type DeckListener = (partialJournal: Journal) => void;
+
+async function readDeckPagesFirst(
+  storage: KeyValueStorage,
+  keys: JournalKeys,
+  head: JournalHead,
+  onDeckRead: DeckListener,
+): Promise<Pages> {
+  const deckLocations = [...head.pages].filter(([name]) => head.deckPages.includes(name));
+  const otherLocations = [...head.pages].filter(([name]) => !head.deckPages.includes(name));
+  const deckPages = await readPages(storage, keys, deckLocations);
+  if (deckPages.size > 0) onDeckRead(assembleJournal(deckPages));
+  return new Map([...deckPages, ...(await readPages(storage, keys, otherLocations))]);
+}
+
 /** Reads the head and the pages. Writes nothing and reads no drawing. */
 export async function readSnapshot(
   storage: KeyValueStorage,
   keys: JournalKeys,
+  onDeckRead: DeckListener,
 ): Promise<JournalSnapshot> {
   const headJson = await storage.getItem(keys.head).catch(() => undefined);
   const storedHead = headJson ? parseHead(headJson) : 'damaged';
@@ -29,7 +46,7 @@ export async function readSnapshot(
   if (headJson === null && storedKeys.length === 0) return createEmptySnapshot('ready');
 
   const head = storedHead === 'damaged' ? inferHead(keys, storedKeys) : storedHead;
-  const pages = await readPages(storage, keys, head.pages);
+  const pages = await readDeckPagesFirst(storage, keys, head, onDeckRead);
   const journal = assembleJournal(pages);
   const isIntact = head === storedHead && pages.size === head.pages.size;
   return isIntact

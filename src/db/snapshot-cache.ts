@@ -1,3 +1,4 @@
+import type { Journal } from '../core/journal';
 import { createObservableState } from '../core/observable-state';
 import { createJournalKeys } from './journal-keys';
 import { createEmptySnapshot, toJournalState, type JournalSnapshot } from './journal-snapshot';
@@ -19,8 +20,13 @@ export function createSnapshotCache(storage: KeyValueStorage, uid: string) {
     setState(toJournalState(next));
   }
 
+  /** For display only: `snapshot`, the base of every write, never holds a partial journal. */
+  function publishPartialJournal(journal: Journal): void {
+    if (snapshot.status === 'loading') setState({ ...getState(), journal });
+  }
+
   async function reloadSnapshot(): Promise<void> {
-    publishSnapshot(await readSnapshot(storage, createJournalKeys(uid)));
+    publishSnapshot(await readSnapshot(storage, createJournalKeys(uid), publishPartialJournal));
   }
 
   /** The base for a write. Call it inside the queue. */

@@ -13,9 +13,7 @@ function renderTabLayout({ route, children }: { route: { name: string }; childre
   const addButtonClearance = tab.hasAddButton ? SIZE.addButton + SPACING.xs : 0;
   return (
     <BottomOverlayContext value={TAB_BAR_CLEARANCE + addButtonClearance}>
-      <RouteGate requiresSignIn={tab.requiresSignIn} requiresJournal={tab.requiresJournal}>
-        {children}
-      </RouteGate>
+      <RouteGate {...tab}>{children}</RouteGate>
     </BottomOverlayContext>
   );
 }

@@ -6,13 +6,21 @@ export interface TabDefinition {
   icon: IconName;
   requiresSignIn: boolean;
   requiresJournal: boolean;
+  allowsPartialJournal?: boolean;
   hasAddButton: boolean;
 }
 
 const DEFAULTS = { requiresSignIn: false, requiresJournal: true, hasAddButton: false };
 
 export const TABS: TabDefinition[] = [
-  { ...DEFAULTS, routeName: 'index', label: 'Home', icon: 'home', hasAddButton: true },
+  {
+    ...DEFAULTS,
+    routeName: 'index',
+    label: 'Home',
+    icon: 'home',
+    allowsPartialJournal: true,
+    hasAddButton: true,
+  },
   { ...DEFAULTS, routeName: 'calendar', label: 'Calendar', icon: 'calendar', hasAddButton: true },
   { ...DEFAULTS, routeName: 'records', label: 'Records', icon: 'albums', requiresSignIn: true },
   {

@@ -1,5 +1,15 @@
-import { buildGame, buildLesson, buildTournament } from '../support/builders';
-import { expect, getButton, getField, startSignedIn, test } from './support';
+import { buildCycle, buildGame, buildLesson, buildTournament } from '../support/builders';
+import {
+  expect,
+  getButton,
+  getField,
+  launchApp,
+  registerAccount,
+  seedJournal,
+  startSignedIn,
+  submitSignIn,
+  test,
+} from './support';
 import {
   getCard,
   getPastDate,
@@ -77,6 +87,22 @@ test('the filter applies before the limit of ten recent records', async ({ page 
   await expect(rows).toHaveCount(10);
   await selectOption(page, 'Tournament');
   await expect(rows).toHaveText([/Club open/]);
+});
+
+test('the deck is shown while the rest of the journal is still loading', async ({ page }) => {
+  const account = await registerAccount();
+  await launchApp(page, '/sign-in');
+  await seedJournal(page, account.uid, { records: THREE_RECORDS, cycles: [buildCycle()] });
+  await page.evaluate(() => {
+    const { storage } = courtjot.services;
+    const { multiGet } = storage;
+    storage.multiGet = (keys) =>
+      keys.some((key) => key.includes('cycles')) ? new Promise(() => undefined) : multiGet(keys);
+  });
+  await submitSignIn(page, account);
+  await expect(getVisibleText(page, 'Opening your journal')).toBeVisible();
+  await expect(getCard(page, 'Newer cue')).toBeVisible();
+  await expect(getVisibleText(page, 'Last 4 weeks')).toBeHidden();
 });
 
 test.describe('in New York', () => {

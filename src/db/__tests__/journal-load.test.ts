@@ -66,7 +66,7 @@ describe('with reads delayed by 2 s', () => {
 
   test('a commit requested while loading is added to the loaded records', async () => {
     saveRecord(store, buildGame());
-    await jest.advanceTimersByTimeAsync(2000);
+    await jest.runAllTimersAsync();
     expect((await readStateAfterRestart(device)).journal.records).toHaveLength(4);
   });
 });

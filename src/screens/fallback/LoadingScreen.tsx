@@ -5,7 +5,7 @@ import { LoadingState } from '../../ui/EmptyState';
 import { ScreenFrame } from '../../ui/Screen';
 
 /** Blank at first, so that a quick load does not flash a spinner. */
-export function LoadingScreen() {
+export function JournalLoadingState() {
   const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
@@ -13,5 +13,13 @@ export function LoadingScreen() {
     return () => clearTimeout(timer);
   }, []);
 
-  return <ScreenFrame>{isSlow && <LoadingState label="Opening your journal" />}</ScreenFrame>;
+  return isSlow && <LoadingState label="Opening your journal" />;
+}
+
+export function LoadingScreen() {
+  return (
+    <ScreenFrame>
+      <JournalLoadingState />
+    </ScreenFrame>
+  );
 }

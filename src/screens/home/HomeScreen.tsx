@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 
 import { useSession } from '../../auth/session';
 import { selectCards, selectPinnedRecords } from '../../core/cues';
+import type { LocalDate } from '../../core/dates';
 import { formatLongDate } from '../../core/format';
 import { useCurrentHour, useToday } from '../../device/use-today';
-import { useJournal } from '../../journal/use-journal';
+import { useJournal, useJournalState } from '../../journal/use-journal';
 import { Grid } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
@@ -13,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { AddRecordButton } from '../add-record/AddRecordButton';
 import { useTypeChooser } from '../add-record/use-type-chooser';
 import { BackupNotice } from '../backup/BackupNotice';
+import { JournalLoadingState } from '../fallback/LoadingScreen';
 import { DeckCard } from './CueCard';
 import { CueDeck } from './CueDeck';
 import { FocusStrip } from './FocusStrip';
@@ -39,14 +41,29 @@ function EmptyCard({ onPress }: { onPress(): void }) {
   );
 }
 
-export function HomeScreen() {
+/** Everything below the deck, which needs the whole journal. */
+function JournalOverview({ today }: { today: LocalDate }) {
   const journal = useJournal();
+  const pinnedRecords = useMemo(() => selectPinnedRecords(journal), [journal]);
+  return (
+    <>
+      <Grid>
+        <StatsTile today={today} />
+        <CycleTile />
+      </Grid>
+      {pinnedRecords.length > 0 && <FocusStrip records={pinnedRecords} />}
+      {journal.records.length > 0 && <BackupNotice />}
+      <RecentRecords />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { status, journal } = useJournalState();
   const today = useToday();
   const greeting = getGreeting(useCurrentHour());
   const chooser = useTypeChooser(today);
   const cards = useMemo(() => selectCards(journal), [journal]);
-  const pinnedRecords = useMemo(() => selectPinnedRecords(journal), [journal]);
-  const isEmpty = journal.records.length === 0;
   // The deck returns to its first card whenever a card is added, removed or moved.
   const deckKey = cards.map((card) => card.id).join();
 
@@ -56,7 +73,7 @@ export function HomeScreen() {
       subtitle={formatLongDate(today)}
       overlay={<AddRecordButton chooser={chooser} />}
     >
-      {isEmpty && <BackupNotice />}
+      {journal.records.length === 0 && <BackupNotice />}
       <Section title="Before you play">
         {cards.length > 0 ? (
           <CueDeck key={deckKey} cards={cards} />
@@ -64,13 +81,7 @@ export function HomeScreen() {
           <EmptyCard onPress={chooser.open} />
         )}
       </Section>
-      <Grid>
-        <StatsTile today={today} />
-        <CycleTile />
-      </Grid>
-      {pinnedRecords.length > 0 && <FocusStrip records={pinnedRecords} />}
-      {!isEmpty && <BackupNotice />}
-      <RecentRecords />
+      {status === 'loading' ? <JournalLoadingState /> : <JournalOverview today={today} />}
     </Screen>
   );
 }
