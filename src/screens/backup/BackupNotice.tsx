@@ -19,8 +19,7 @@ export function BackupNotice() {
 
   if (!backup || !backupStatus || status !== 'ready') return null;
   if (job) return <JobPanel job={job} />;
-  if (journal.records.length === 0)
-    return <RestoreOffer key={backup.context.uid} backup={backup} />;
+  if (journal.records.length === 0) return <RestoreOffer backup={backup} />;
   if (!isReminderDue(pendingChanges, backupStatus, today)) return null;
 
   const dismissedReminder = { date: today, changeCount: pendingChanges.count };

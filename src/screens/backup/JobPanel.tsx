@@ -8,8 +8,7 @@ import { Card } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { Column, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
+import { TaskProgress } from '../../ui/TaskProgress';
 import { requireAccountBackup, useAccountBackup } from './use-account-backup';
 
 const PHASE_LABELS: Record<JobPhase, string> = {
@@ -46,14 +45,8 @@ export function JobPanel({ job }: { job: JobState }) {
   return (
     <Card>
       <Row>
-        <Column fill gap="xs">
-          <Row justify="space-between">
-            <Text variant="label">{PHASE_LABELS[job.phase]}</Text>
-            <Text variant="metadata" color="muted">
-              {job.percent}%
-            </Text>
-          </Row>
-          <ProgressBar label={PHASE_LABELS[job.phase]} fraction={job.percent / 100} />
+        <Column fill>
+          <TaskProgress label={PHASE_LABELS[job.phase]} fraction={job.percent / 100} />
         </Column>
         <Button variant="plain" label="Cancel" onPress={cancel} />
       </Row>

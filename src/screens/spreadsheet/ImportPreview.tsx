@@ -6,13 +6,13 @@ import type { Sheet } from '../../spreadsheet/sheet';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { TaskProgress } from '../../ui/TaskProgress';
 import { ColumnList } from './ColumnList';
 import { ImportFrame } from './ImportFrame';
 import { ImportSummary } from './ImportSummary';
 import { ProblemList } from './ProblemList';
 import { QuestionList } from './QuestionList';
 import { RecordSamples } from './RecordSamples';
-import { TaskProgress } from './TaskProgress';
 import { useImportCommit } from './use-import-commit';
 import { useImportPlan } from './use-import-plan';
 

@@ -6,10 +6,10 @@ import { readSheet } from '../../spreadsheet/read-sheet';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { TaskProgress } from '../../ui/TaskProgress';
 import { ImportFrame } from './ImportFrame';
 import { ImportPreview } from './ImportPreview';
 import { getPendingFile, setPendingFile } from './pending-file';
-import { TaskProgress } from './TaskProgress';
 import { useFilePicker } from './use-file-picker';
 import { useTask } from './use-task';
 

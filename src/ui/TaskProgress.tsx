@@ -1,6 +1,6 @@
-import { Column, Row } from '../../ui/Layout';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
+import { Column, Row } from './Layout';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 
 export function TaskProgress({ label, fraction }: { label: string; fraction: number }) {
   return (
