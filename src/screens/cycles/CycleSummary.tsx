@@ -4,6 +4,7 @@ import { getCycleProgress } from '../../core/cycles';
 import { formatCount } from '../../core/format';
 import type { LessonCycle } from '../../core/journal';
 import { useJournal } from '../../journal/use-journal';
+import { Figure } from '../../ui/Figure';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { SessionMeter } from './SessionMeter';
@@ -16,9 +17,7 @@ export function CycleSummary({ cycle }: { cycle: LessonCycle }) {
   );
   return (
     <Column gap="xxs">
-      <Text>
-        Completed <Text variant="title">{`${completed}/${cycle.totalSessions}`}</Text>
-      </Text>
+      <Figure prefix="Completed" value={`${completed}/${cycle.totalSessions}`} />
       <SessionMeter completed={completed} total={cycle.totalSessions} />
       <Row wrap gap="xxs" justify="space-between">
         <Text>Remaining {remaining}</Text>

@@ -8,6 +8,7 @@ import { computeWeeklyStats } from '../../core/weekly-stats';
 import { useJournal } from '../../journal/use-journal';
 import { SPACING } from '../../theme/tokens';
 import { TouchableCard } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -34,14 +35,6 @@ function Tile({ title, linkLabel, href, children }: TileProps) {
         <Icon name="arrow-forward" size="sm" />
       </Row>
     </TouchableCard>
-  );
-}
-
-function Figure({ value, unit }: { value: number | string; unit: string }) {
-  return (
-    <Text>
-      <Text variant="title">{value}</Text> {unit}
-    </Text>
   );
 }
 

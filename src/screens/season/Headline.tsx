@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { formatNumber } from '../../core/format';
-import { TYPOGRAPHY } from '../../theme/tokens';
-import { Text } from '../../ui/Text';
+import { Figure } from '../../ui/Figure';
 
 interface HeadlineProps {
   value: number;
@@ -13,11 +10,11 @@ interface HeadlineProps {
 /** A card's leading figure with its unit. */
 export function Headline({ value, singular, plural = `${singular}s` }: HeadlineProps) {
   return (
-    <Text color="muted" style={styles.line}>
-      <Text variant="display">{formatNumber(value)}</Text> {value === 1 ? singular : plural}
-    </Text>
+    <Figure
+      variant="display"
+      labelColor="muted"
+      value={formatNumber(value)}
+      unit={value === 1 ? singular : plural}
+    />
   );
 }
-
-// The unit's own line height would clip the larger figure.
-const styles = StyleSheet.create({ line: { lineHeight: TYPOGRAPHY.display.lineHeight } });
